@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { problem } from "../messages";
+import { readPhone } from "../phone";
+import { emailInput, id, instant, lineInput } from "./common";
+
+export const ROLES = ["customer", "agent"] as const;
+export type Role = (typeof ROLES)[number];
+
+export const userSchema = z.object({
+  id,
+  authSubject: z.string(),
+  role: z.enum(ROLES),
+  name: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string(),
+  pointsBalance: z.number(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const sessionSchema = tokensSchema.extend({ user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const passwordInput = z.string().refine((password) => {
+  const characters = [...password].length;
+  return characters >= 8 && characters <= 128;
+}, problem("bad_password"));
+
+export const registerInput = z.object({ email: emailInput, password: passwordInput });
+export const loginInput = z.object({
+  email: emailInput,
+  password: z.string().min(1, problem("required")).max(1024),
+});
+export type Credentials = z.infer<typeof loginInput>;
+
+export const refreshInput = z.object({ refreshToken: z.string().max(200) });
+
+export const nameInput = lineInput(100);
+export const phoneInput = z
+  .string()
+  .max(40)
+  .overwrite((typed) => readPhone(typed) ?? typed)
+  .refine((phone) => readPhone(phone) !== null, problem("bad_phone"));
+
+export const profileInput = z.object({ name: nameInput, phone: phoneInput });
+export const profilePatch = profileInput.partial();
+export type ProfilePatch = z.infer<typeof profilePatch>;
+
+export const isProfileComplete = (user: Pick<User, "name" | "phone">): boolean =>
+  user.name !== null && user.phone !== null;
