@@ -1,0 +1,65 @@
+import { useId } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "@/constants/colors";
+import { iconSize, radius, space, touchTarget } from "@/constants/spacing";
+import { describedBy } from "./FieldMessage";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface SwitchRowProps extends Pick<TouchableProps, "disabled" | "style" | "testID"> {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch. Its track is drawn, since a real `Switch` inside would be a second control. */
+export function SwitchRow({ label, detail, icon, value, onChange, style, ...rest }: SwitchRowProps) {
+  const detailId = useId();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      {...describedBy(detailId, detail)}
+      onPress={() => onChange(!value)}
+      {...rest}
+      style={[layout.row, styles.row, style]}
+    >
+      {icon && <Icon name={icon} />}
+      <View style={layout.fill}>
+        <Text variant="strong">{label}</Text>
+        {detail ? (
+          <Text id={detailId} variant="detail">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb}>{value && <Icon name="check" size="sm" />}</View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xxs, borderRadius: radius.control },
+  track: {
+    width: touchTarget,
+    padding: space.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  trackOn: { alignItems: "flex-end", backgroundColor: colors.brand },
+  thumb: {
+    width: iconSize.md,
+    height: iconSize.md,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,31 @@
+export const en = {
+  retry: "Retry",
+  cancel: "Cancel",
+  save: "Save",
+  close: "Close",
+  loading: "Loading…",
+  loadMore: "Show more",
+  showPassword: "Show characters",
+  hidePassword: "Hide characters",
+  increase: "Add {{amount}}",
+  decrease: "Subtract {{amount}}",
+  errorTitle: "We couldn't load this",
+  errorMessage: "Try again in a moment.",
+  offlineMessage: "Check your internet connection and try again.",
+};
+
+export const es: typeof en = {
+  retry: "Reintentar",
+  cancel: "Cancelar",
+  save: "Guardar",
+  close: "Cerrar",
+  loading: "Cargando…",
+  loadMore: "Ver más",
+  showPassword: "Mostrar caracteres",
+  hidePassword: "Ocultar caracteres",
+  increase: "Sumar {{amount}}",
+  decrease: "Restar {{amount}}",
+  errorTitle: "No pudimos cargar esto",
+  errorMessage: "Inténtalo de nuevo en un momento.",
+  offlineMessage: "Revisa tu conexión a internet e inténtalo de nuevo.",
+};
