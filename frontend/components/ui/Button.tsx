@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   },
   // A grey fill says "unavailable" and, unlike fading, can still be read in the sun.
   legible: { opacity: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -26,5 +26,5 @@ export function DetailRow({ label, value, strong = false, tone, testID }: Detail
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -4,6 +4,7 @@ import { colors } from "@/constants/colors";
 import { maxWidth, space } from "@/constants/spacing";
 import { answerDialog, useDialogStore } from "@/lib/stores/dialog";
 import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 import { layout } from "./layout";
 import { Text } from "./Text";
 
@@ -26,20 +27,14 @@ export function DialogHost() {
         <View onAccessibilityEscape={decline} style={[layout.surface, layout.floating, styles.dialog]}>
           <Text variant="heading">{question.title}</Text>
           {question.message ? <Text tone="secondary">{question.message}</Text> : null}
-          <View style={styles.answers}>
-            <Button
-              variant="secondary"
-              label={question.cancelLabel ?? t("cancel")}
-              onPress={decline}
-              style={styles.answer}
-            />
+          <ButtonRow>
+            <Button variant="secondary" label={question.cancelLabel ?? t("cancel")} onPress={decline} />
             <Button
               variant={question.destructive ? "danger" : "brand"}
               label={question.confirmLabel}
               onPress={() => answerDialog(true)}
-              style={styles.answer}
             />
-          </View>
+          </ButtonRow>
         </View>
       </ScrollView>
     </Modal>
@@ -49,7 +44,5 @@ export function DialogHost() {
 const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
   centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: space.xl },
-  dialog: { width: "100%", maxWidth: maxWidth.overlay, gap: space.sm, padding: space.xl },
-  answers: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, marginTop: space.md },
-  answer: { flexGrow: 1, maxWidth: "100%" },
+  dialog: { width: "100%", maxWidth: maxWidth.overlay, gap: space.md, padding: space.xl },
 });

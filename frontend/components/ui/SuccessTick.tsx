@@ -1,9 +1,9 @@
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { useEffect, useState } from "react";
 import { Animated, Easing, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { colors } from "@/constants/colors";
 import { badgeSize } from "@/constants/spacing";
+import { feelSuccess } from "./haptics";
 import { useReducedMotion } from "./useReducedMotion";
 
 const tick = { path: "M21 37l10 10 20-22", length: 44, drawMs: 450, delayMs: 150 };
@@ -13,10 +13,7 @@ export function SuccessTick({ size = badgeSize.hero }: { size?: number }) {
   const still = useReducedMotion();
   const [undrawn, setUndrawn] = useState(tick.length);
 
-  useEffect(() => {
-    // A phone without a motor has nothing to report.
-    void Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
-  }, []);
+  useEffect(() => feelSuccess(), []);
 
   useEffect(() => {
     if (still) return;

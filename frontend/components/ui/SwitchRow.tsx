@@ -4,6 +4,7 @@ import { colors } from "@/constants/colors";
 import { iconSize, radius, space, touchTarget } from "@/constants/spacing";
 import { describedBy } from "./FieldMessage";
 import { Icon, type IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
 import { layout } from "./layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -29,7 +30,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, style, ...rest
       {...rest}
       style={[layout.row, styles.row, style]}
     >
-      {icon && <Icon name={icon} />}
+      {icon && <IconBadge name={icon} />}
       <View style={layout.fill}>
         <Text variant="strong">{label}</Text>
         {detail ? (

@@ -4,7 +4,7 @@ import { maxWidth, radius, space, stroke } from "@/constants/spacing";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   /** Two ends of a line; the second drops below when large text leaves no room. */
   spread: {
