@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { colors } from "@/constants/colors";
+import { fonts, textStyles } from "@/constants/typography";
+
+import type { Routes } from "./routes";
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+/** The header that every stack screen gets, titled after its route. */
+export function useStackOptions() {
+  const { t } = useTranslation();
+  return ({ route }: { route: { name: keyof Routes } }): NativeStackNavigationOptions => ({
+    title: route.name === "Tabs" ? undefined : t(`titles.${route.name}`),
+    headerTintColor: colors.brandText,
+    headerTitleStyle: { fontFamily: fonts.bold, fontSize: textStyles.heading.fontSize, color: colors.text },
+    headerBackButtonDisplayMode: "minimal",
+    headerBackTitle: t("back"),
+    // Phones draw their own; the library's web button is small and speaks only English.
+    headerLeft: Platform.select({ web: () => <BackButton /> }),
+  });
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-left" label={t("back")} onPress={() => navigation.goBack()} />;
+}

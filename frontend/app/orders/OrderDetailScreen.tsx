@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui/Screen";
+
+export function OrderDetailScreen() {
+  return <Screen>{null}</Screen>;
+}

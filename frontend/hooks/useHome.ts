@@ -1,0 +1,8 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { fetchHome } from "@/lib/api/home";
+import { queryKeys } from "@/lib/queryKeys";
+
+export function useHome() {
+  return useQuery({ queryKey: queryKeys.home, queryFn: fetchHome });
+}

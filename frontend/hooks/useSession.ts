@@ -1,0 +1,35 @@
+import type { Credentials, Session } from "@gas-delivery/domain/schemas/account";
+import { useMutation } from "@tanstack/react-query";
+
+import { logIn, logOut, register } from "@/lib/api/account";
+import { reportError } from "@/lib/crashReports";
+import { RequestError } from "@/lib/errors";
+import { surface } from "@/lib/host";
+import { i18n } from "@/lib/i18n";
+import { beginSession, currentSession, endSession, useSessionStore } from "@/lib/stores/session";
+
+export const useSignedIn = () => useSessionStore((state) => state.session !== null);
+
+/** Tokens that never reach the server's logout expire by themselves, so a failure here can be let go. */
+const revoke = (refreshToken: string) => void logOut(refreshToken).catch(() => {});
+
+/** Starts the session that the server granted, if the account is of the kind that this surface serves. */
+export async function enterSession({ user, ...tokens }: Session) {
+  const role = surface === "console" ? "agent" : "customer";
+  if (user.role === role) return beginSession({ accountId: user.id, ...tokens });
+  revoke(tokens.refreshToken);
+  throw new RequestError({ code: "wrong_role", message: i18n.t(`errors.onlyFor.${role}`) });
+}
+
+export const useSignIn = () =>
+  useMutation({ mutationFn: async (credentials: Credentials) => enterSession(await logIn(credentials)) });
+
+export const useRegister = () =>
+  useMutation({ mutationFn: async (credentials: Credentials) => enterSession(await register(credentials)) });
+
+/** Works offline too. */
+export function signOut() {
+  const session = currentSession();
+  if (session) revoke(session.refreshToken);
+  endSession().catch(reportError);
+}

@@ -1,0 +1,29 @@
+import type { ApiError } from "@gas-delivery/domain/schemas/common";
+
+import { i18n } from "./i18n";
+
+/** A request that failed: the server refused it, or no usable answer came and its outcome is unknown. */
+export class RequestError extends Error {
+  override name = "RequestError";
+
+  constructor(
+    readonly refusal: ApiError | null,
+    readonly status?: number,
+  ) {
+    // The server's words can quote what the customer typed, so crash reports get the code alone.
+    super(refusal?.code ?? "unreachable");
+  }
+}
+
+/** The server's `{code, message, field}` if it refused the request. */
+export const refusalOf = (error: unknown) => (error instanceof RequestError ? error.refusal : null);
+
+/** No connection, a timeout or a 5xx: the server may or may not have done what was asked. */
+export const isUnreachable = (error: unknown) => error instanceof RequestError && error.refusal === null;
+
+/** Words for any error that are fit to show. */
+export function errorMessage(error: unknown): string {
+  return (
+    refusalOf(error)?.message ?? i18n.t(isUnreachable(error) ? "errors.unreachable" : "errors.unexpected")
+  );
+}

@@ -1,0 +1,13 @@
+import type { Surface } from "./host";
+
+const page = window.location.pathname.split("/")[2];
+
+export const surface: Surface = page === "console" || page === "payment-return" ? page : "app";
+
+export const serverUrl = window.location.origin;
+
+export const paymentReturnUrl = `${serverUrl}/app/payment-return`;
+
+export function declareLanguage(language: string) {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,42 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanup, render } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { App } from "@/app/App";
+import { setOnline } from "@/lib/stores/connection";
+import { beginSession, endSession } from "@/lib/stores/session";
+
+import { spawnStandin } from "../../support/standin-process";
+
+/** Makes the app's requests and socket go to this address. */
+export function pointAppAt(url) {
+  jest.requireMock("@/lib/host").serverUrl = url;
+}
+
+/** Gives a test file its own stand-in server. `url` is set before the first test. */
+export function withStandin() {
+  const standin = { url: "", stop: async () => {} };
+  beforeAll(async () => {
+    Object.assign(standin, await spawnStandin());
+    pointAppAt(standin.url);
+  });
+  afterAll(() => standin.stop());
+  return standin;
+}
+
+/** Renders the whole app. `session` is the answer of a sign-in, and `path` a deep link such as `orders/<id>`. */
+export async function renderApp({ session = undefined, path = undefined } = {}) {
+  if (session) {
+    const { user, accessToken, refreshToken } = session;
+    await beginSession({ accountId: user.id, accessToken, refreshToken });
+  }
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `gasdelivery://app/${path}` : null);
+  return render(<App />);
+}
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  await AsyncStorage.clear();
+  setOnline(true);
+});
