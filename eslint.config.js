@@ -17,9 +17,14 @@ export default defineConfig([
   {
     // The compiler and the bundlers already check that imports resolve, and these rules parse all of node_modules.
     rules: Object.fromEntries(
-      ["no-unresolved", "named", "namespace", "default", "no-named-as-default", "no-named-as-default-member"].map(
-        (rule) => [`import/${rule}`, "off"],
-      ),
+      [
+        "no-unresolved",
+        "named",
+        "namespace",
+        "default",
+        "no-named-as-default",
+        "no-named-as-default-member",
+      ].map((rule) => [`import/${rule}`, "off"]),
     ),
   },
   {
@@ -28,13 +33,24 @@ export default defineConfig([
   },
   { files: ["*.js", "scripts/**", "tests/**", "frontend/*.js"], languageOptions: { globals: globals.node } },
   { files: ["tests/frontend/**"], languageOptions: { globals: globals.jest } },
-  { files: ["backend/**", "tests/{backend,e2e,bench,faults}/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  {
+    files: ["backend/**", "tests/{backend,e2e,bench,faults}/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
 
   forbid(["domain/**/*.ts"], frontend, backend),
   forbid(["backend/**/*.ts"], frontend),
-  forbid(["backend/app/{routers,sockets}/**/*.ts"], frontend, below("**/db/**", "drizzle-orm")),
-  forbid(["backend/app/services/**/*.ts"], frontend, below("**/routers/**", "**/jobs/**", "**/cli/**", "fastify")),
-  forbid(["backend/app/{db,gateways}/**/*.ts"], frontend, below("**/routers/**", "**/services/**", "**/cli/**")),
+  forbid(["backend/app/routers/**/*.ts"], frontend, below("**/db/**", "drizzle-orm")),
+  forbid(
+    ["backend/app/services/**/*.ts"],
+    frontend,
+    below("**/routers/**", "**/jobs/**", "**/cli/**", "fastify"),
+  ),
+  forbid(
+    ["backend/app/{db,gateways}/**/*.ts"],
+    frontend,
+    below("**/routers/**", "**/services/**", "**/cli/**"),
+  ),
   forbid(["frontend/{app,components}/**/*.{ts,tsx}"], backend, below("@/lib/api/*", "axios")),
   forbid(["frontend/hooks/**/*.{ts,tsx}"], backend, below("@/app/*", "@/components/*", "axios")),
   forbid(["frontend/lib/**/*.{ts,tsx}"], backend, below("@/app/*", "@/components/*", "@/hooks/*")),

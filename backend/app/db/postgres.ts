@@ -1,0 +1,57 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { drizzleOptions, migrationsFolder, withAfterCommit, type Database, type Sql } from "./database";
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export function createPool(url: string, max: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection fails the query that was using it. Unheard, the same event would end the process.
+  const ignore = () => {};
+  return pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+}
+
+export async function openPostgres(url: string, poolSize = 10): Promise<Database> {
+  await migrateAlone(url);
+  const pool = createPool(url, poolSize);
+  // One Drizzle instance per connection lets transactions reuse prepared statements.
+  const sqlByClient = new WeakMap<pg.PoolClient, Sql>();
+
+  const transaction = withAfterCommit(async (work) => {
+    const client = await pool.connect();
+    let sql = sqlByClient.get(client);
+    if (!sql) sqlByClient.set(client, (sql = drizzle(client, drizzleOptions)));
+    let broken = false;
+    try {
+      await client.query("begin");
+      const result = await work(sql);
+      await client.query("commit");
+      return result;
+    } catch (error) {
+      await client.query("rollback").catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  });
+
+  return { sql: drizzle(pool, drizzleOptions), transaction, url, close: () => pool.end() };
+}
+
+/** Instances that start together take turns; the lock ends with the connection. */
+async function migrateAlone(url: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  await client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,71 @@
+import helmet from "@fastify/helmet";
+import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { Context } from "../context";
+import { Refusal } from "../lib/refusal";
+import { routers } from "../routers";
+import { enforceAccess } from "./access";
+import { answerError, checkWithZod } from "./errors";
+import { publishOpenApi } from "./openapi";
+import type { App, Router } from "./router";
+import { serveWebApp } from "./web-app";
+
+export const BODY_LIMIT_BYTES = 32 * 1024;
+
+export async function buildApp(ctx: Context, extraRouters: Router[]): Promise<App> {
+  const { trustedProxies } = ctx.settings;
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(checkWithZod);
+  // Answers are built field by field and typed by their schemas, so they are not checked again.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal("not_found");
+  });
+  acceptEmptyJson(app);
+  logRequests(app);
+
+  await app.register(helmet, {
+    // The payment popup must be able to tell the page that opened it that it is done.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: {
+      directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", "https://*.sentry.io"] },
+    },
+  });
+  enforceAccess(app, ctx);
+  await publishOpenApi(app);
+  for (const router of [...routers, serveWebApp, ...extraRouters]) {
+    await app.register(async (scope) => router(scope.withTypeProvider<ZodTypeProvider>(), ctx));
+  }
+  return app;
+}
+
+/** Many clients label every request as JSON, also those with no body. */
+function acceptEmptyJson(app: App): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
+    if (body === "") done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+/** Logs the route's pattern, never the address: a query can hold a customer's location. */
+function logRequests(app: App): void {
+  app.addHook("onResponse", ({ log, method, routeOptions }, reply, done) => {
+    log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}

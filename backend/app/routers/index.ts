@@ -1,0 +1,7 @@
+import type { Router } from "../http/router";
+import { accountRouter } from "./account";
+import { authRouter } from "./auth";
+import { companyRouter } from "./company";
+import { notificationsRouter } from "./notifications";
+
+export const routers: Router[] = [companyRouter, authRouter, accountRouter, notificationsRouter];

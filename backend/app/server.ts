@@ -1,0 +1,68 @@
+import { setMaxListeners } from "node:events";
+import type { Logger } from "pino";
+import type { Clock, Context, Gateways } from "./context";
+import type { Database } from "./db/database";
+import { claimForMode } from "./db/mode";
+import { buildApp } from "./http/app";
+import type { App, Router } from "./http/router";
+import { jobs } from "./jobs";
+import { runJobs } from "./jobs/runner";
+import { createBackground } from "./lib/background";
+import { ownUrl } from "./lib/own-url";
+import type { Settings } from "./settings";
+import { joinInstances } from "./sockets/cluster";
+import { acceptConnections } from "./sockets/connections";
+import { createLiveServer, liveOver } from "./sockets/live";
+
+export interface ServerParts {
+  settings: Settings;
+  /** The server closes it when it stops. */
+  db: Database;
+  clock: Clock;
+  gateways: Gateways;
+  log: Logger;
+  extraRouters?: Router[];
+}
+
+export interface RunningServer {
+  /** Where this machine reaches it. */
+  url: string;
+  app: App;
+  ctx: Context;
+  /** Answers once all the timed work that is due has finished. */
+  catchUp(): Promise<void>;
+  /** Finishes the requests and the work under way, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer({ extraRouters = [], ...parts }: ServerParts): Promise<RunningServer> {
+  const { db, log, settings } = parts;
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const io = createLiveServer();
+  const ctx: Context = {
+    ...parts,
+    live: liveOver(io),
+    background: createBackground(log),
+    stopping: stopping.signal,
+  };
+
+  await claimForMode(db, settings.mode);
+  const app = await buildApp(ctx, extraRouters);
+  const leaveInstances = db.url ? joinInstances(io, db.url, log) : null;
+  acceptConnections(io, ctx);
+  io.attach(app.server);
+  // An open websocket would keep the HTTP server from closing.
+  app.addHook("preClose", async () => void io.engine.close());
+  await app.listen({ host: settings.host, port: settings.port });
+  const runner = runJobs(ctx, jobs);
+
+  const stop = async () => {
+    stopping.abort();
+    await Promise.all([app.close(), runner.stopped()]);
+    await ctx.background.idle();
+    await leaveInstances?.();
+    await db.close();
+  };
+  return { url: ownUrl(app.server), app, ctx, catchUp: runner.catchUp, stop };
+}

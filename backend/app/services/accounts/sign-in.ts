@@ -1,0 +1,44 @@
+import type { Credentials, Role, Session } from "@gas-delivery/domain/schemas/account";
+import { eq } from "drizzle-orm";
+import type { Context } from "../../context";
+import { users, type UserRow } from "../../db/schema/accounts";
+import { Refusal } from "../../lib/refusal";
+import { hashPassword, passwordMatches } from "./passwords";
+import { issueTokens } from "./sessions";
+import { lockUser, presentUser } from "./users";
+
+export async function createUser(
+  ctx: Context,
+  role: Role,
+  person: Credentials & { name?: string },
+): Promise<UserRow> {
+  const { email, name } = person;
+  const passwordHash = await hashPassword(person.password);
+  const [user] = await ctx.db.sql
+    .insert(users)
+    .values({ role, email, name, passwordHash, createdAt: ctx.clock.now() })
+    .onConflictDoNothing()
+    .returning();
+  if (!user) throw new Refusal("email_taken", { field: "email" });
+  return user;
+}
+
+function openSession(ctx: Context, checked: UserRow): Promise<Session> {
+  return ctx.db.transaction(async (tx) => {
+    const user = await lockUser(tx, checked.id);
+    // The password may have been changed, or the account deleted, while it was being checked.
+    if (user.passwordHash !== checked.passwordHash) throw new Refusal("invalid_credentials");
+    return { ...(await issueTokens(ctx, tx, user.id)), user: presentUser(user) };
+  });
+}
+
+export async function register(ctx: Context, credentials: Credentials): Promise<Session> {
+  return openSession(ctx, await createUser(ctx, "customer", credentials));
+}
+
+export async function signIn(ctx: Context, { email, password }: Credentials): Promise<Session> {
+  const [user] = await ctx.db.sql.select().from(users).where(eq(users.email, email));
+  const matches = await passwordMatches(password, user?.passwordHash);
+  if (!user || !matches) throw new Refusal("invalid_credentials");
+  return openSession(ctx, user);
+}
