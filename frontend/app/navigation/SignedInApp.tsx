@@ -10,7 +10,7 @@ import { useConfig } from "@/hooks/useConfig";
 import { useHome } from "@/hooks/useHome";
 import { useLiveUpdates } from "@/hooks/useLiveUpdates";
 import { signOut } from "@/hooks/useSession";
-import { errorMessage } from "@/lib/errors";
+import { errorMessage, isUnreachable } from "@/lib/errors";
 
 import { ProfileSetupScreen } from "../account/ProfileSetupScreen";
 import { NotificationListener } from "../notifications/NotificationListener";
@@ -53,7 +53,7 @@ function CannotStart({ error, onRetry }: { error: Error; onRetry: () => void }) 
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
-        title={t("errors.crashTitle")}
+        title={t(isUnreachable(error) ? "offline.title" : "errors.crashTitle")}
         message={errorMessage(error)}
         action={{ label: t("retry"), onPress: onRetry }}
       >

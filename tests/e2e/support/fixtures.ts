@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
 
+import { connect } from "../../support/client";
 import { spawnStandin } from "../../support/standin-process";
 
 export { expect };
@@ -15,12 +16,13 @@ interface Guard {
   newWindow(options?: object): Promise<Page>;
 }
 
-export const test = base.extend<{ guard: Guard }, { standin: { url: string } }>({
+export const test = base.extend<{ guard: Guard }, { standin: ReturnType<typeof connect> }>({
   standin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, use) => {
-      const standin = await spawnStandin();
-      await use(standin);
-      await standin.stop();
+      const server = await spawnStandin();
+      await use(connect(server.url));
+      await server.stop();
     },
     { scope: "worker", timeout: 120_000 },
   ],

@@ -6,6 +6,7 @@ import { App } from "@/app/App";
 import { setOnline } from "@/lib/stores/connection";
 import { beginSession, endSession } from "@/lib/stores/session";
 
+import { connect } from "../../support/client";
 import { spawnStandin } from "../../support/standin-process";
 
 /** Makes the app's requests and socket go to this address. */
@@ -13,11 +14,12 @@ export function pointAppAt(url) {
   jest.requireMock("@/lib/host").serverUrl = url;
 }
 
-/** Gives a test file its own stand-in server. `url` is set before the first test. */
+/** Gives a test file its own stand-in server. The object has the helpers of `connect` once tests start. */
 export function withStandin() {
   const standin = { url: "", stop: async () => {} };
   beforeAll(async () => {
-    Object.assign(standin, await spawnStandin());
+    const server = await spawnStandin();
+    Object.assign(standin, server, connect(server.url));
     pointAppAt(standin.url);
   });
   afterAll(() => standin.stop());

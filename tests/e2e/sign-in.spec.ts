@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+
+import { expect, expectAccessible, FAILED_REQUEST, openSignedIn, test } from "./support/fixtures";
+
+const newCredentials = () => ({ email: `${randomUUID()}@example.com`, password: "sample password" });
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const field = (page, name) => page.getByLabel(name, { exact: true });
+const tab = (page, name) => page.getByRole("tab", { name });
+
+const newSession = async (standin) => (await standin.addCustomer()).session;
+
+test("a new customer creates an account, gives a name and phone, and is asked for an address", async ({
+  page,
+}) => {
+  const { email, password } = newCredentials();
+  await page.goto("/app/");
+  await button(page, "Create an account").click();
+  await expectAccessible(page);
+  await field(page, "Email").fill(email);
+  await field(page, "Password").fill(password);
+  await button(page, "Create account").click();
+
+  await field(page, "Name").fill("Cliente de muestra");
+  await field(page, "Mobile number").fill("442 123");
+  await button(page, "Continue").click();
+  await expect(page.getByText("Type a 10-digit mobile number.")).toBeVisible();
+  await expectAccessible(page);
+  await field(page, "Mobile number").fill("+52 (442) 123-4567");
+  await button(page, "Continue").click();
+  await expect(page).toHaveURL(/\/app\/address\/?\?first=true/);
+});
+
+test("a wrong password is explained, and what was typed stays", async ({ page, guard }) => {
+  guard.allow(FAILED_REQUEST);
+  const { email, password } = newCredentials();
+  await page.goto("/app/");
+  await field(page, "Email").fill(email);
+  await field(page, "Password").fill(password);
+  await field(page, "Password").press("Enter");
+  await expect(page.getByText("The email or the password is wrong.")).toBeVisible();
+  await expect(field(page, "Email")).toHaveValue(email);
+});
+
+test("the chosen language survives a reload", async ({ page }) => {
+  await page.goto("/app/");
+  await button(page, "Español").click();
+  await page.reload();
+  await expect(button(page, "Iniciar sesión")).toBeVisible();
+  await expect(page.locator("html")).toHaveAttribute("lang", "es");
+});
+
+test("Back after a deep link leads to Home", async ({ page, standin }) => {
+  await openSignedIn(page, await newSession(standin), "invoices");
+  await expect(page).toHaveTitle(/^Invoices/);
+  await button(page, "Back").click();
+  await expect(tab(page, "Home")).toHaveAttribute("aria-selected", "true");
+});
+
+test("the app starts from its cache when the server is away, and recovers by itself", async ({
+  page,
+  standin,
+  guard,
+}) => {
+  guard.allow(FAILED_REQUEST);
+  await openSignedIn(page, await newSession(standin));
+  await page.waitForFunction(() => Object.values(localStorage).some((saved) => saved.includes('["home"]')));
+
+  const isApi = (url) => !url.pathname.startsWith("/app");
+  await page.route(isApi, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByTestId("offline-banner")).toBeVisible();
+  await expect(tab(page, "Home")).toBeVisible();
+
+  await page.unroute(isApi);
+  await expect(page.getByTestId("offline-banner")).toBeHidden();
+});
+
+test("two tabs with an expired token share one refresh and both stay signed in", async ({
+  page,
+  context,
+  standin,
+  guard,
+}) => {
+  guard.allow(FAILED_REQUEST);
+  const refreshes = [];
+  context.on("request", (sent) => sent.url().endsWith("/auth/refresh") && refreshes.push(sent));
+  const other = await context.newPage();
+
+  await openSignedIn(page, { ...(await newSession(standin)), accessToken: "expired" });
+  await other.goto("/app/");
+  for (const window of [page, other]) await expect(tab(window, "Home")).toBeVisible();
+  expect(refreshes).toHaveLength(1);
+});
