@@ -51,3 +51,30 @@ export type ProfilePatch = z.infer<typeof profilePatch>;
 
 export const isProfileComplete = (user: Pick<User, "name" | "phone">): boolean =>
   user.name !== null && user.phone !== null;
+
+const typedPassword = loginInput.shape.password;
+
+export const passwordChangeInput = z.object({ currentPassword: typedPassword, newPassword: passwordInput });
+export type PasswordChange = z.infer<typeof passwordChangeInput>;
+
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 30;
+
+export const resetRequestInput = z.object({ email: emailInput });
+
+export const passwordResetInput = z.object({
+  email: emailInput,
+  code: z
+    .string()
+    .max(40)
+    .overwrite((typed) => typed.normalize("NFKC").replace(/[\s.-]/g, ""))
+    .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), problem("bad_reset_code")),
+  newPassword: passwordInput,
+});
+export type PasswordReset = z.infer<typeof passwordResetInput>;
+
+export const resetCodeSchema = z.object({ code: z.string(), expiresAt: instant });
+export type ResetCode = z.infer<typeof resetCodeSchema>;
+
+export const agentInput = registerInput.extend({ name: nameInput });
+export type AgentInput = z.infer<typeof agentInput>;

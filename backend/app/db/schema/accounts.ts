@@ -3,6 +3,8 @@ import { sql } from "drizzle-orm";
 import { check, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, uuidKey } from "../columns";
 
+export const isActiveAgent = sql`"users"."role" = 'agent' and "users"."deleted_at" is null`;
+
 /** A deleted account keeps its row, emptied, for its orders and ledger to point at. */
 export const users = pgTable(
   "users",
@@ -24,6 +26,7 @@ export const users = pgTable(
     index()
       .on(t.pointsExpireAt)
       .where(sql`${t.pointsExpireAt} is not null`),
+    index("users_active_agents").on(t.createdAt).where(isActiveAgent),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

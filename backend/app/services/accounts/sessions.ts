@@ -1,5 +1,5 @@
 import type { Tokens } from "@gas-delivery/domain/schemas/account";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte, ne, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../context";
 import type { Reader, Tx } from "../../db/database";
@@ -101,4 +101,17 @@ export function endSession(ctx: Context, refreshToken: string): Promise<void> {
     await tx.sql.delete(tokens).where(and(eq(tokens.userId, user.id), eq(tokens.sessionId, sessionId)));
     tx.afterCommit(() => ctx.live.disconnectSession(sessionId));
   });
+}
+
+/** Ends every session of a user whose lock is held, or all but one. */
+export async function endSessions(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await tx.sql
+    .delete(tokens)
+    .where(and(eq(tokens.userId, userId), keptSessionId ? ne(tokens.sessionId, keptSessionId) : undefined));
+  tx.afterCommit(() => ctx.live.disconnectUser(userId, keptSessionId));
 }

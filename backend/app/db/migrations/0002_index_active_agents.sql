@@ -1,0 +1,1 @@
+CREATE INDEX "users_active_agents" ON "users" USING btree ("created_at") WHERE "users"."role" = 'agent' and "users"."deleted_at" is null;
