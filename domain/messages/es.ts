@@ -17,6 +17,7 @@ export const es: typeof en = {
   profile_incomplete: "Agrega tu nombre y tu celular antes de pedir.",
   out_of_coverage: "En esta dirección no se puede pedir desde la app.",
   no_price: "Por ahora no hay precio para esta zona.",
+  price_not_future: "Solo se puede eliminar un precio futuro. Para corregir este, vuelve a fijarlo.",
   liters_out_of_range: "Pide entre {min} y {max} litros.",
   exceeds_safe_fill: "Excede el llenado seguro",
   date_out_of_range: "Elige una fecha desde mañana y hasta dentro de {max} días.",
@@ -51,6 +52,22 @@ export const es: typeof en = {
   bad_postal_code: "El código postal tiene 5 dígitos.",
   bad_date: "Escribe una fecha real como AAAA-MM-DD.",
   bad_amount: 'Escribe el importe en pesos como texto, por ejemplo "980.00".',
+  bad_time_zone: "Escribe una zona horaria IANA, como America/Mexico_City.",
+  price_out_of_range: "El precio por litro va de 0.01 a 999.99.",
+  unknown_zone: "No hay ninguna zona con el id {zoneId}.",
+  geojson_type: "Esto no es GeoJSON: un objeto no tiene un tipo conocido, como Polygon o FeatureCollection.",
+  geojson_shape: 'Falta "{member}" en el GeoJSON, o sus listas no están anidadas como pide su tipo.',
+  geojson_too_deep: "El GeoJSON anida colecciones a más de {max} niveles.",
+  geojson_no_polygon: "El GeoJSON no tiene polígonos. Los puntos y las líneas no encierran un área.",
+  geojson_position: "El polígono {part} tiene un punto que no son dos números: [longitud, latitud].",
+  geojson_few_points:
+    "El polígono {part} tiene un anillo con muy pocos puntos. Necesita tres y repetir el primero.",
+  geojson_unclosed: "El polígono {part} tiene un anillo sin cerrar: su último punto debe repetir el primero.",
+  geojson_no_area: "El polígono {part} no encierra un área: todos sus puntos están en una línea.",
+  geojson_swapped:
+    "El polígono {part} tiene latitud y longitud invertidas en {point}. La longitud va primero.",
+  geojson_projected:
+    "El polígono {part} está proyectado, no en grados, en {point}. Expórtalo como WGS 84 (EPSG:4326).",
   bad_return_url: "La dirección de regreso debe ser de esta app.",
   not_offered: "Esta opción no está disponible.",
   excess_liters:

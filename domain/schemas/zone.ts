@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { pesos, plainDate } from "./common";
+import { problem } from "../messages";
+import { latitude, longitude, pesos, plainDate } from "./common";
 
 const rings = z.array(z.array(z.array(z.number())));
 
@@ -21,6 +22,15 @@ export const zoneSchema = coveredAreaSchema.extend({
   timeZone: z.string(),
 });
 export type Zone = z.infer<typeof zoneSchema>;
+
+// Coercion would read an empty parameter as 0, a place in the ocean.
+const degrees = z
+  .string()
+  .trim()
+  .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, problem("not_a_number"))
+  .transform(Number);
+
+export const coverageQuery = z.object({ lat: degrees.pipe(latitude), lng: degrees.pipe(longitude) });
 
 export const coverageSchema = z.object({ inCoverage: z.boolean(), zoneId: z.string().nullable() });
 export type Coverage = z.infer<typeof coverageSchema>;

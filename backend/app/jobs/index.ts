@@ -1,3 +1,4 @@
 import type { Job } from "./job";
+import { coverageJob } from "./coverage";
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [coverageJob];

@@ -4,6 +4,9 @@ import { agentsRouter } from "./agents";
 import { authRouter } from "./auth";
 import { companyRouter } from "./company";
 import { notificationsRouter } from "./notifications";
+import { addressesRouter } from "./addresses";
+import { coverageRouter } from "./coverage";
+import { backofficeCoverageRouter } from "./backoffice-coverage";
 
 export const routers: Router[] = [
   companyRouter,
@@ -11,4 +14,7 @@ export const routers: Router[] = [
   accountRouter,
   notificationsRouter,
   agentsRouter,
+  addressesRouter,
+  coverageRouter,
+  backofficeCoverageRouter,
 ];

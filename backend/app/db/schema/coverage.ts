@@ -20,12 +20,14 @@ import { users } from "./accounts";
 
 export const zones = pgTable("zones", {
   id: text().primaryKey(),
+  seq: sequence(),
   name: text().notNull(),
   polygon: jsonb().$type<ZonePolygon>().notNull(),
   centerLat: doublePrecision().notNull(),
   centerLng: doublePrecision().notNull(),
   active: boolean().notNull(),
   timeZone: text().notNull(),
+  /** Goes up whenever what the zone covers changes. */
   revision: integer().notNull().default(1),
   /** The last revision that saved addresses were checked against. */
   checkedRevision: integer().notNull().default(0),
