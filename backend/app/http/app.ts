@@ -7,6 +7,7 @@ import { routers } from "../routers";
 import { enforceAccess } from "./access";
 import { answerError, checkWithZod } from "./errors";
 import { publishOpenApi } from "./openapi";
+import { limitRequests } from "./request-limit";
 import type { App, Router } from "./router";
 import { serveWebApp } from "./web-app";
 
@@ -40,7 +41,9 @@ export async function buildApp(ctx: Context, extraRouters: Router[]): Promise<Ap
       directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", "https://*.sentry.io"] },
     },
   });
+  forbidCaching(app);
   enforceAccess(app, ctx);
+  if (ctx.settings.rateLimits) await limitRequests(app);
   await publishOpenApi(app);
   for (const router of [...routers, serveWebApp, ...extraRouters]) {
     await app.register(async (scope) => router(scope.withTypeProvider<ZodTypeProvider>(), ctx));
@@ -54,6 +57,14 @@ function acceptEmptyJson(app: App): void {
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
     if (body === "") done(null, undefined);
     else void parseJson(request, body, done);
+  });
+}
+
+/** Answers hold personal data. The web build's files say for themselves how long they keep. */
+function forbidCaching(app: App): void {
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!reply.hasHeader("cache-control")) void reply.header("cache-control", "no-store");
+    done();
   });
 }
 

@@ -37,6 +37,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const refusal = asRefusal(error);
   if (!refusal) request.log.error({ err: error }, "request failed");
   const status = refusal?.status ?? (isOutage(error) ? 503 : 500);
+  if (refusal?.details.retryAfterSeconds) void reply.header("retry-after", refusal.details.retryAfterSeconds);
   void reply
     .code(status)
     .send({ error: (refusal ?? new Refusal("unavailable")).describe(languageOf(request)) });

@@ -1,4 +1,5 @@
+import { sweepExpiredJob } from "./accounts";
 import type { Job } from "./job";
 import { coverageJob } from "./coverage";
 
-export const jobs: Job[] = [coverageJob];
+export const jobs: Job[] = [coverageJob, sweepExpiredJob];

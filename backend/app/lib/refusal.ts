@@ -28,6 +28,7 @@ interface Details {
   /** A more exact message than the code's own. */
   message?: MessageKey;
   values?: MessageValues;
+  retryAfterSeconds?: number;
 }
 
 /** An expected "no", with a code for programs and a message for people. Thrown in a transaction, it rolls it back. */

@@ -1,5 +1,7 @@
-import { profilePatch, userSchema } from "@gas-delivery/domain/schemas/account";
-import type { Router } from "../http/router";
+import { passwordChangeInput, profilePatch, userSchema } from "@gas-delivery/domain/schemas/account";
+import { networkAddressOf } from "../http/request-limit";
+import { noContent, type Router } from "../http/router";
+import { changePassword } from "../services/accounts/password-change";
 import { updateProfile } from "../services/accounts/profile";
 import { presentUser } from "../services/accounts/users";
 
@@ -20,5 +22,21 @@ export const accountRouter: Router = (app, ctx) => {
       schema: { summary: "Change the name or the phone", body: profilePatch, response: { 200: userSchema } },
     },
     ({ caller, body }) => updateProfile(ctx, caller.user.id, body),
+  );
+
+  app.post(
+    "/account/password",
+    {
+      config: { access: "account" },
+      schema: {
+        summary: "Change the password and end the other sessions",
+        body: passwordChangeInput,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      await changePassword(ctx, request.caller, request.body, networkAddressOf(request));
+      return reply.code(204).send();
+    },
   );
 };

@@ -1,11 +1,17 @@
 import {
   loginInput,
+  passwordResetInput,
   refreshInput,
   registerInput,
+  resetCodeSchema,
+  resetRequestInput,
   sessionSchema,
   tokensSchema,
 } from "@gas-delivery/domain/schemas/account";
+import { languageOf } from "../http/language";
+import { networkAddressOf } from "../http/request-limit";
 import { noContent, type Router } from "../http/router";
+import { issueResetCode, mailResetCode, resetPassword } from "../services/accounts/password-reset";
 import { endSession, refreshSession } from "../services/accounts/sessions";
 import { register, signIn } from "../services/accounts/sign-in";
 
@@ -18,13 +24,14 @@ export const authRouter: Router = (app, ctx) => {
       config,
       schema: { summary: "Create an account", body: registerInput, response: { 201: sessionSchema } },
     },
-    async ({ body }, reply) => reply.code(201).send(await register(ctx, body)),
+    async (request, reply) =>
+      reply.code(201).send(await register(ctx, request.body, networkAddressOf(request))),
   );
 
   app.post(
     "/auth/login",
     { config, schema: { summary: "Sign in", body: loginInput, response: { 200: sessionSchema } } },
-    ({ body }) => signIn(ctx, body),
+    (request) => signIn(ctx, request.body, networkAddressOf(request)),
   );
 
   app.post(
@@ -47,5 +54,47 @@ export const authRouter: Router = (app, ctx) => {
       await endSession(ctx, body.refreshToken);
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    "/auth/forgot-password",
+    {
+      config,
+      schema: {
+        summary: "Mail a reset code, if the e-mail has an account",
+        body: resetRequestInput,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      await mailResetCode(ctx, request.body.email, languageOf(request), networkAddressOf(request));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    "/auth/reset-password",
+    {
+      config,
+      schema: {
+        summary: "Set a new password with a reset code, and sign in",
+        body: passwordResetInput,
+        response: { 200: sessionSchema },
+      },
+    },
+    (request) => resetPassword(ctx, request.body, networkAddressOf(request)),
+  );
+
+  app.post(
+    "/backoffice/reset-codes",
+    {
+      config: { access: "backoffice" },
+      schema: {
+        summary: "Issue a reset code to pass on to an account's owner",
+        body: resetRequestInput,
+        response: { 201: resetCodeSchema },
+      },
+    },
+    async ({ body }, reply) => reply.code(201).send(await issueResetCode(ctx, body.email)),
   );
 };

@@ -1,11 +1,11 @@
 import type { Credentials, Role, Session } from "@gas-delivery/domain/schemas/account";
-import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users, type UserRow } from "../../db/schema/accounts";
 import { Refusal } from "../../lib/refusal";
 import { hashPassword, passwordMatches } from "./passwords";
 import { issueTokens } from "./sessions";
-import { lockUser, presentUser } from "./users";
+import { countAttempt, guess } from "./throttle";
+import { lockUser, presentUser, userByEmail } from "./users";
 
 export async function createUser(
   ctx: Context,
@@ -32,13 +32,24 @@ function openSession(ctx: Context, checked: UserRow): Promise<Session> {
   });
 }
 
-export async function register(ctx: Context, credentials: Credentials): Promise<Session> {
+export async function register(
+  ctx: Context,
+  credentials: Credentials,
+  networkAddress: string,
+): Promise<Session> {
+  await countAttempt(ctx, { action: "register", email: credentials.email, networkAddress });
   return openSession(ctx, await createUser(ctx, "customer", credentials));
 }
 
-export async function signIn(ctx: Context, { email, password }: Credentials): Promise<Session> {
-  const [user] = await ctx.db.sql.select().from(users).where(eq(users.email, email));
-  const matches = await passwordMatches(password, user?.passwordHash);
-  if (!user || !matches) throw new Refusal("invalid_credentials");
-  return openSession(ctx, user);
+export function signIn(
+  ctx: Context,
+  { email, password }: Credentials,
+  networkAddress: string,
+): Promise<Session> {
+  return guess(ctx, { action: "password", email, networkAddress }, async () => {
+    const user = await userByEmail(ctx.db, email);
+    const matches = await passwordMatches(password, user?.passwordHash);
+    if (!user || !matches) throw new Refusal("invalid_credentials");
+    return openSession(ctx, user);
+  });
 }

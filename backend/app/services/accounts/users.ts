@@ -1,6 +1,6 @@
 import type { User } from "@gas-delivery/domain/schemas/account";
 import { eq } from "drizzle-orm";
-import { onlyRow, type Tx } from "../../db/database";
+import { onlyRow, type Reader, type Tx } from "../../db/database";
 import { users, type UserRow } from "../../db/schema/accounts";
 import { param, statement } from "../../db/statement";
 import { Refusal } from "../../lib/refusal";
@@ -16,6 +16,11 @@ export function presentUser(user: UserRow): User {
     pointsBalance: user.pointsBalance,
     createdAt: user.createdAt.toISOString(),
   };
+}
+
+export async function userByEmail(reader: Reader, email: string): Promise<UserRow | undefined> {
+  const [user] = await reader.sql.select().from(users).where(eq(users.email, email));
+  return user;
 }
 
 const selectForUpdate = statement((sql) =>
