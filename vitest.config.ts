@@ -2,7 +2,10 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["tests/{domain,backend}/**/*.test.ts"],
+    dir: "tests",
+    include: ["**/*.test.ts"],
+    // Jest runs the first. The others need more than a checkout, and run with `--dir tests/<name>`.
+    exclude: ["frontend/**", "outside/**", "release/**", "faults/**"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
