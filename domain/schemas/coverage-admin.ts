@@ -2,10 +2,14 @@ import { z } from "zod";
 import { BadGeoJson, polygonsIn } from "../geojson";
 import { problem } from "../messages";
 import { toCentavos } from "../money";
-import { dateInput, lineInput, pesosInput, slugInput } from "./common";
+import { dateInput, lineInput, pesos, pesosInput, slugInput } from "./common";
+import { stationInput } from "./station";
 import { priceQuoteSchema, zoneSchema } from "./zone";
 
-export const MAX_GEOJSON_BYTES = 5 * 1024 * 1024;
+/** 5 MB of GeoJSON or of rows, and room for the fields around them. */
+export const MAX_LOAD_BYTES = 5 * 1024 * 1024 + 4096;
+export const MAX_IMPORT_ROWS = 20_000;
+const MAX_IMPORT_ZONES = 500;
 const MAX_PRICE_CENTAVOS = 99_999;
 
 export const slugParams = z.object({ id: slugInput });
@@ -41,7 +45,8 @@ export const zoneInput = z.object({
   active: z.boolean().nullish(),
   timeZone: z.string().trim().refine(isTimeZone, problem("bad_time_zone")).nullish(),
 });
-export type ZoneInput = z.infer<typeof zoneInput>;
+const namedZone = zoneInput.extend(slugParams.shape);
+export type NamedZone = z.infer<typeof namedZone>;
 
 export const priceParams = slugParams.extend({ effectiveFrom: dateInput });
 
@@ -57,3 +62,33 @@ export const zoneOverviewSchema = zoneSchema.omit({ polygon: true }).extend({
   upcomingPrices: z.array(priceQuoteSchema),
 });
 export type ZoneOverview = z.infer<typeof zoneOverviewSchema>;
+
+export const importQuery = z.object({ dryRun: z.stringbool().default(false) });
+
+export const zoneImport = z.object({ items: z.array(namedZone).min(1).max(MAX_IMPORT_ZONES) });
+
+export const stationImport = z.object({
+  items: z.array(stationInput.extend(slugParams.shape)).min(1).max(MAX_IMPORT_ROWS),
+});
+
+export const priceImport = z.object({
+  items: z
+    .array(priceInput.extend({ zoneId: slugInput, effectiveFrom: dateInput }))
+    .min(1)
+    .max(MAX_IMPORT_ROWS),
+  confirmJumps: z.boolean().optional(),
+});
+export type PriceImport = z.infer<typeof priceImport>;
+
+/** What happened to each item, or would in a dry run, in the order sent. */
+export const importReportSchema = z.object({
+  items: z.array(
+    z.object({
+      outcome: z.enum(["added", "changed", "unchanged"]),
+      /** The zone's last price, where the new one is so far from it that it needs confirming. */
+      farFrom: pesos.nullish(),
+    }),
+  ),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+export type ImportOutcome = ImportReport["items"][number]["outcome"];

@@ -1,28 +1,41 @@
+import { listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
 import {
-  MAX_GEOJSON_BYTES,
+  MAX_LOAD_BYTES,
   priceInput,
   priceParams,
   slugParams,
   zoneInput,
+  zoneOverviewSchema,
 } from "@gas-delivery/domain/schemas/coverage-admin";
 import { stationInput, stationSchema } from "@gas-delivery/domain/schemas/station";
 import { priceQuoteSchema, zoneSchema } from "@gas-delivery/domain/schemas/zone";
 import { noContent, type Router } from "../http/router";
+import { listZoneOverviews } from "../services/coverage/overview";
 import { deletePrice, setPrice } from "../services/coverage/prices";
 import { deleteStation, saveStation } from "../services/coverage/stations";
 import { saveZone } from "../services/coverage/zones";
 
 const config = { access: "backoffice" } as const;
 
-/** Leaves room for the fields around a polygon of the largest size. */
-export const LARGE_BODY_BYTES = MAX_GEOJSON_BYTES + 4096;
-
 export const backofficeCoverageRouter: Router = (app, ctx) => {
+  app.get(
+    "/backoffice/zones",
+    {
+      config,
+      schema: {
+        summary: "Every zone, with its price in force and those loaded ahead",
+        querystring: pageQuery,
+        response: { 200: listOf(zoneOverviewSchema) },
+      },
+    },
+    ({ query }) => listZoneOverviews(ctx, query),
+  );
+
   app.put(
     "/backoffice/zones/:id",
     {
       config,
-      bodyLimit: LARGE_BODY_BYTES,
+      bodyLimit: MAX_LOAD_BYTES,
       schema: {
         summary: "Add or change a zone, and check saved addresses again",
         params: slugParams,
@@ -30,7 +43,7 @@ export const backofficeCoverageRouter: Router = (app, ctx) => {
         response: { 200: zoneSchema },
       },
     },
-    ({ params, body }) => saveZone(ctx, params.id, body),
+    ({ params, body }) => saveZone(ctx, { id: params.id, ...body }),
   );
 
   app.put(

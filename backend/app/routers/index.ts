@@ -7,6 +7,7 @@ import { notificationsRouter } from "./notifications";
 import { addressesRouter } from "./addresses";
 import { coverageRouter } from "./coverage";
 import { backofficeCoverageRouter } from "./backoffice-coverage";
+import { importsRouter } from "./imports";
 
 export const routers: Router[] = [
   companyRouter,
@@ -17,4 +18,5 @@ export const routers: Router[] = [
   addressesRouter,
   coverageRouter,
   backofficeCoverageRouter,
+  importsRouter,
 ];

@@ -1,13 +1,15 @@
 import type { Page, PageQuery } from "@gas-delivery/domain/schemas/common";
+import type { ImportReport } from "@gas-delivery/domain/schemas/coverage-admin";
 import type { Station } from "@gas-delivery/domain/schemas/station";
 import { desc, eq, lt, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Reader } from "../../db/database";
 import { pageBounds, toPage } from "../../db/paging";
-import { stations, zones } from "../../db/schema/coverage";
-import { found, invalidField } from "../../lib/refusal";
+import { stations } from "../../db/schema/coverage";
+import { found } from "../../lib/refusal";
+import { inStatements, outcomeOf, refuseRepeats, refuseUnknownZones } from "./importing";
 
-export function presentStation({ id, name, lat, lng, hours, zoneId }: Station): Station {
+function presentStation({ id, name, lat, lng, hours, zoneId }: Station): Station {
   return { id, name, lat, lng, hours, zoneId };
 }
 
@@ -22,7 +24,7 @@ export async function listStations(ctx: Context, query: PageQuery): Promise<Page
   return toPage(rows, query, (row) => row.seq, presentStation);
 }
 
-export async function storeStations(writer: Reader, rows: Station[]): Promise<void> {
+async function storeStations(writer: Reader, rows: Station[]): Promise<void> {
   await writer.sql
     .insert(stations)
     .values(rows)
@@ -39,11 +41,23 @@ export async function storeStations(writer: Reader, rows: Station[]): Promise<vo
 }
 
 export async function saveStation(ctx: Context, station: Station): Promise<Station> {
-  const { zoneId } = station;
-  if ((await ctx.db.sql.$count(zones, eq(zones.id, zoneId))) === 0)
-    throw invalidField("zoneId", "unknown_zone", { zoneId });
+  await refuseUnknownZones(ctx.db, [station], () => "zoneId");
   await storeStations(ctx.db, [station]);
   return presentStation(station);
+}
+
+export function importStations(ctx: Context, items: Station[], dryRun: boolean): Promise<ImportReport> {
+  refuseRepeats(items, "id", ({ id }) => id);
+  return ctx.db.transaction(async (tx) => {
+    await refuseUnknownZones(tx, items);
+    const stored = new Map(
+      (await tx.sql.select().from(stations)).map((row) => [row.id, presentStation(row)]),
+    );
+    const plan = items.map((station) => ({ station, outcome: outcomeOf(stored.get(station.id), station) }));
+    const news = plan.filter(({ outcome }) => outcome !== "unchanged").map(({ station }) => station);
+    if (!dryRun) for (const rows of inStatements(news)) await storeStations(tx, rows);
+    return { items: plan.map(({ outcome }) => ({ outcome })) };
+  });
 }
 
 export async function deleteStation(ctx: Context, id: string): Promise<void> {

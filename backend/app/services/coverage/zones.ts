@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from "@gas-delivery/domain/schemas/common";
-import type { ZoneInput } from "@gas-delivery/domain/schemas/coverage-admin";
+import type { ImportReport, NamedZone } from "@gas-delivery/domain/schemas/coverage-admin";
 import type { Zone } from "@gas-delivery/domain/schemas/zone";
 import { and, desc, eq, lt } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
@@ -10,12 +10,20 @@ import { zones, type ZoneRow } from "../../db/schema/coverage";
 import { invalidField } from "../../lib/refusal";
 import { DEFAULT_TIME_ZONE } from "../../lib/time";
 import { pointInside } from "./geometry";
+import { outcomeOf, refuseRepeats } from "./importing";
 import { recheckAddresses } from "./recheck";
 import { lockMapForChange } from "./zone-map";
 
 type ZoneFields = Omit<ZoneRow, "seq" | "checkedRevision">;
 
-function presentHeading({ id, name, active, timeZone, centerLat, centerLng }: Omit<ZoneFields, "polygon">) {
+export function presentHeading({
+  id,
+  name,
+  active,
+  timeZone,
+  centerLat,
+  centerLng,
+}: Omit<ZoneFields, "polygon" | "revision">) {
   return { id, name, active, timeZone, center: { lat: centerLat, lng: centerLng } };
 }
 
@@ -32,34 +40,60 @@ export async function listActiveZones(ctx: Context, query: PageQuery): Promise<P
   return toPage(rows, query, (row) => row.seq, presentZone);
 }
 
-export async function storeZone(tx: Tx, id: string, input: ZoneInput): Promise<Zone> {
-  const { name, polygon } = input;
+/** The zone as it will be stored, and how that compares with what is there. */
+async function planZone(tx: Tx, { id, name, polygon, ...input }: NamedZone, field: string) {
   const center = pointInside(polygon);
-  if (!center) throw invalidField("polygon", "geojson_no_polygon");
+  if (!center) throw invalidField(field, "geojson_no_polygon");
   const [old] = await tx.sql.select().from(zones).where(eq(zones.id, id));
   const active = input.active ?? old?.active ?? true;
+  const timeZone = input.timeZone ?? old?.timeZone ?? DEFAULT_TIME_ZONE;
   const coversTheSame = old?.active === active && isDeepStrictEqual(old.polygon, polygon);
+  const revision = (old?.revision ?? 0) + (coversTheSame ? 0 : 1);
   const fields = {
     id,
     name,
     polygon,
     active,
-    timeZone: input.timeZone ?? old?.timeZone ?? DEFAULT_TIME_ZONE,
+    timeZone,
     centerLat: center.lat,
     centerLng: center.lng,
-    revision: (old?.revision ?? 0) + (coversTheSame ? 0 : 1),
+    revision,
   };
-  await (old
-    ? tx.sql.update(zones).set(fields).where(eq(zones.id, id))
-    : tx.sql.insert(zones).values(fields));
-  return presentZone(fields);
+  return { fields, outcome: outcomeOf(old, { name, timeZone, revision }) };
 }
 
-export async function saveZone(ctx: Context, id: string, input: ZoneInput): Promise<Zone> {
-  const zone = await ctx.db.transaction(async (tx) => {
+async function storeZone(tx: Tx, fields: ZoneFields): Promise<void> {
+  await tx.sql.insert(zones).values(fields).onConflictDoUpdate({ target: zones.id, set: fields });
+}
+
+/** Answers once the saved addresses agree with the changed map. */
+async function changeMap<T>(ctx: Context, change: (tx: Tx) => Promise<T>): Promise<T> {
+  const result = await ctx.db.transaction(async (tx) => {
     await lockMapForChange(tx);
-    return storeZone(tx, id, input);
+    return change(tx);
   });
   await recheckAddresses(ctx);
-  return zone;
+  return result;
+}
+
+export function saveZone(ctx: Context, zone: NamedZone): Promise<Zone> {
+  return changeMap(ctx, async (tx) => {
+    const { fields } = await planZone(tx, zone, "polygon");
+    await storeZone(tx, fields);
+    return presentZone(fields);
+  });
+}
+
+export function importZones(ctx: Context, items: NamedZone[], dryRun: boolean): Promise<ImportReport> {
+  refuseRepeats(items, "id", ({ id }) => id);
+  const load = async (tx: Tx): Promise<ImportReport> => {
+    const report = [];
+    for (const [index, zone] of items.entries()) {
+      const { fields, outcome } = await planZone(tx, zone, `items.${index}.polygon`);
+      if (!dryRun && outcome !== "unchanged") await storeZone(tx, fields);
+      report.push({ outcome });
+    }
+    return { items: report };
+  };
+  return dryRun ? ctx.db.transaction(load) : changeMap(ctx, load);
 }
