@@ -30,6 +30,8 @@ export const en = {
   not_cancellable: "This order can no longer be cancelled.",
   not_payable: "This order is not waiting for a payment.",
   invalid_transition: "An order that is {from} cannot become {to}.",
+  tax_profile_limit: "You can save up to {max} tax profiles. Delete one to add another.",
+  tax_profile_in_use: "An open order will be invoiced to this tax profile, so it cannot be deleted yet.",
   invoice_not_allowed: "Only a delivered, paid order can be invoiced, within the month of its delivery.",
 
   // Problems with one field.
@@ -54,6 +56,14 @@ export const en = {
   unknown_email: "No account has this email.",
   wrong_password: "This is not your current password.",
   bad_postal_code: "A postal code has 5 digits.",
+  rfc_length: "An RFC has 12 characters for a company and 13 for a person.",
+  rfc_shape: "An RFC is 3 or 4 letters, 6 digits, and 3 more characters that end in a digit or A.",
+  rfc_date: "The 6 digits of an RFC must be a real date: year, month and day.",
+  no_pipe: "An invoice cannot hold the character |.",
+  own_name_needed: "Type your own name or your company's, as your tax certificate shows it.",
+  unknown_regime: "Choose a tax regime from the SAT's list.",
+  regime_misfit: "This tax regime does not fit this kind of RFC.",
+  use_misfit: "This CFDI use does not fit this tax regime.",
   bad_date: "Type a real date as YYYY-MM-DD.",
   bad_amount: 'Type an amount in pesos as text, such as "980.00".',
   bad_time_zone: "Type an IANA time zone, such as America/Mexico_City.",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, instant, pesos } from "./common";
+import { id, idInput, instant, pageQuery, pesos } from "./common";
 
 /** The part of a tax profile that an invoice keeps for itself. */
 export const taxDataSchema = z.object({
@@ -26,10 +26,21 @@ export const invoiceSchema = z.object({
   taxData: taxDataSchema,
   total: pesos,
   status: z.enum(INVOICE_STATUSES),
-  uuid: z.string().nullable(),
-  pdfUrl: z.string().nullable(),
-  xmlUrl: z.string().nullable(),
-  error: z.string().nullable(),
+  uuid: z.string().nullable().describe("The SAT's folio, once issued"),
+  pdfUrl: z.string().nullable().describe("Needs the bearer token"),
+  xmlUrl: z.string().nullable().describe("Needs the bearer token"),
+  error: z.string().nullable().describe("Why it failed, in the stamping provider's words"),
   createdAt: instant,
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
+
+export const invoiceInput = z.object({ taxProfileId: idInput });
+
+export const invoicesQuery = pageQuery.extend({ orderId: idInput.optional() });
+export type InvoicesQuery = z.infer<typeof invoicesQuery>;
+
+export const INVOICE_FILE_TYPES = { pdf: "application/pdf", xml: "application/xml" } as const;
+export type InvoiceFormat = keyof typeof INVOICE_FILE_TYPES;
+
+export const invoiceFileName = (orderNumber: number, format: InvoiceFormat): string =>
+  `factura-${orderNumber}.${format}`;
