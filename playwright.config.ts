@@ -1,16 +1,6 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-
 import { defineConfig } from "@playwright/test";
 
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
-
-/** With none on PATH, Playwright falls back on its own download. */
-const chromiumOnPath = () =>
-  (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((folder) => BROWSER_NAMES.map((name) => path.join(folder, name)))
-    .find((file) => existsSync(file));
+import { findChromium } from "./scripts/lib/chromium.mjs";
 
 export default defineConfig({
   testDir: "tests/e2e",
@@ -27,7 +17,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath(),
+      // With none, Playwright uses its own download.
+      executablePath: findChromium(),
       args: [
         "--disable-background-networking",
         "--disable-component-update",

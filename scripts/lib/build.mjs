@@ -1,0 +1,81 @@
+import { createHash } from "node:crypto";
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+import { ensureInstalled } from "./install.mjs";
+import { root, runExpo, runTool, step } from "./run.mjs";
+
+const GENERATED = /^(\..*|node_modules|dist|android|ios|expo-env\.d\.ts)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|svg)$/;
+
+function filesUnder(path, skipped) {
+  if (!statSync(path).isDirectory()) return [path];
+  const names = readdirSync(path).filter((name) => !skipped?.test(name));
+  return names.sort().flatMap((name) => filesUnder(join(path, name), skipped));
+}
+
+function fingerprint(sources, settings = []) {
+  const hash = createHash("sha256").update(JSON.stringify(settings));
+  for (const file of sources.flatMap((source) => filesUnder(join(root, source), GENERATED)))
+    hash.update(file.slice(root.length)).update(readFileSync(file));
+  return hash.digest("hex").slice(0, 16);
+}
+
+/** The stamp is written last, so a build that was interrupted is made again. */
+async function buildIfChanged({ name, title, sources, settings, build }) {
+  const output = join(root, "dist", name);
+  const stamp = `${output}.stamp`;
+  const wanted = fingerprint([...sources, "domain", "package-lock.json", "scripts/lib/build.mjs"], settings);
+  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, "utf8") === wanted) return;
+  rmSync(stamp, { force: true });
+  await step(title, () => build(output));
+  writeFileSync(stamp, wanted);
+}
+
+async function writeCompressedTwins(folder) {
+  const twins = { br: promisify(brotliCompress), gz: promisify(gzip) };
+  const files = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(
+    files.flatMap((file) =>
+      Object.entries(twins).map(async ([extension, compress]) =>
+        writeFile(`${file}.${extension}`, await compress(await readFile(file))),
+      ),
+    ),
+  );
+}
+
+const appSettings = () => ["SENTRY_DSN", "GOOGLE_MAPS_API_KEY", "APP_ID"].map((name) => process.env[name]);
+
+async function exportWeb(output) {
+  // Metro inlines the app's configuration but leaves it out of its cache key, so each one gets its own cache.
+  const configuration = fingerprint(["frontend/app.config.ts"], appSettings());
+  const cache = join(root, "node_modules/.cache", `metro-${configuration}`);
+  mkdirSync(cache, { recursive: true });
+  await runExpo(["export", "--platform", "web", "--output-dir", output], {
+    env: { TMPDIR: cache, TEMP: cache },
+  });
+  await writeCompressedTwins(output);
+}
+
+export async function ensureServerBuilt() {
+  await ensureInstalled();
+  await buildIfChanged({
+    name: "server",
+    title: "Building the server",
+    sources: ["backend", "tsdown.config.ts"],
+    build: () => runTool("tsdown", "tsdown", []),
+  });
+}
+
+export async function ensureBuilt() {
+  await ensureServerBuilt();
+  await buildIfChanged({
+    name: "web",
+    title: "Building the web app (a minute or two the first time)",
+    sources: ["frontend"],
+    settings: appSettings(),
+    build: exportWeb,
+  });
+}
