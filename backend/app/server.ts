@@ -4,6 +4,7 @@ import type { Clock, Context, Gateways } from "./context";
 import type { Database } from "./db/database";
 import { claimForMode } from "./db/mode";
 import { buildApp } from "./http/app";
+import { listen } from "./http/listen";
 import type { App, Router } from "./http/router";
 import { jobs } from "./jobs";
 import { runJobs } from "./jobs/runner";
@@ -22,6 +23,8 @@ export interface ServerParts {
   gateways: Gateways;
   log: Logger;
   extraRouters?: Router[];
+  /** Work that must be done before the first request. */
+  beforeListening?: (ctx: Context) => Promise<void>;
 }
 
 export interface RunningServer {
@@ -35,7 +38,16 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer({ extraRouters = [], ...parts }: ServerParts): Promise<RunningServer> {
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  try {
+    return await start(parts);
+  } catch (error) {
+    await parts.db.close();
+    throw error;
+  }
+}
+
+async function start({ extraRouters = [], beforeListening, ...parts }: ServerParts): Promise<RunningServer> {
   const { db, log, settings } = parts;
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
@@ -48,18 +60,22 @@ export async function startServer({ extraRouters = [], ...parts }: ServerParts):
   };
 
   await claimForMode(db, settings.mode);
+  await beforeListening?.(ctx);
   const app = await buildApp(ctx, extraRouters);
+  // An open websocket would keep the HTTP server from closing.
+  app.addHook("preClose", async () => void io.engine.close());
   const leaveInstances = db.url ? joinInstances(io, db.url, log) : null;
   acceptConnections(io, ctx);
   io.attach(app.server);
-  // An open websocket would keep the HTTP server from closing.
-  app.addHook("preClose", async () => void io.engine.close());
-  await app.listen({ host: settings.host, port: settings.port });
+  const drain = await listen(app, settings).catch(async (error: unknown) => {
+    await leaveInstances?.();
+    throw error;
+  });
   const runner = runJobs(ctx, jobs);
 
   const stop = async () => {
     stopping.abort();
-    await Promise.all([app.close(), runner.stopped()]);
+    await Promise.all([drain(), runner.stopped()]);
     await ctx.background.idle();
     await leaveInstances?.();
     await db.close();

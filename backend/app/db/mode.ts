@@ -1,3 +1,4 @@
+import { Failure } from "../lib/failure";
 import type { Mode } from "../settings";
 import { onlyRow, type Database } from "./database";
 import { installation } from "./schema/system";
@@ -7,5 +8,5 @@ export async function claimForMode(db: Database, mode: Mode): Promise<void> {
   await db.sql.insert(installation).values({ mode }).onConflictDoNothing();
   const madeBy = onlyRow(await db.sql.select().from(installation)).mode;
   if (madeBy !== mode)
-    throw new Error(`This database was made in ${madeBy} mode, so ${mode} mode will not open it.`);
+    throw new Failure(`This database was made in ${madeBy} mode, so ${mode} mode will not open it.`);
 }
