@@ -1,5 +1,49 @@
-import { Screen } from "@/components/ui/Screen";
+import { formatPhone } from "@gas-delivery/domain/phone";
+import { profileInput } from "@gas-delivery/domain/schemas/account";
+import { useTranslation } from "react-i18next";
 
-export function ProfileScreen() {
-  return <Screen>{null}</Screen>;
+import { ProfileFields } from "@/components/shell/ProfileFields";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { useHome } from "@/hooks/useHome";
+import { useSaveProfile } from "@/hooks/useSaveProfile";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { showToast } from "@/lib/stores/toast";
+
+import type { ScreenProps } from "../navigation/routes";
+
+export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
+  const { t } = useTranslation(["account", "ui"]);
+  const user = useHome().data?.user;
+  const save = useSaveProfile();
+  const form = useSchemaForm(profileInput, { name: user?.name ?? "", phone: formatPhone(user?.phone ?? "") });
+
+  const submit = form.submit(async (profile) => {
+    await save.mutateAsync(profile);
+    showToast({ message: t("profile.saved"), tone: "good" });
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="commit"
+          label={t("ui:save")}
+          onPress={submit}
+          loading={form.isSubmitting}
+          needsConnection
+        />
+      }
+    >
+      <Card>
+        <ProfileFields form={form} onSubmit={submit} />
+      </Card>
+      <Text variant="detail" align="center">
+        {t("profile.email", { email: user?.email })}
+      </Text>
+    </Screen>
+  );
 }

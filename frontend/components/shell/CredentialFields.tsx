@@ -1,6 +1,7 @@
 import type { Credentials } from "@gas-delivery/domain/schemas/account";
 import { useTranslation } from "react-i18next";
 
+import { emailField, leadsTo } from "@/components/account/fieldPresets";
 import { FormField } from "@/components/ui/FormField";
 import { Notice } from "@/components/ui/Notice";
 import type { SchemaForm } from "@/hooks/useSchemaForm";
@@ -19,13 +20,8 @@ export function CredentialFields({ form, newAccount = false, onSubmit }: Credent
         control={form.control}
         name="email"
         label={t("welcome.email")}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        blurOnSubmit={false}
-        onSubmitEditing={() => form.setFocus("password")}
+        {...emailField}
+        {...leadsTo(() => form.setFocus("password"))}
       />
       <FormField
         control={form.control}

@@ -1,5 +1,7 @@
 import {
   type Credentials,
+  type PasswordChange,
+  type PasswordReset,
   type ProfilePatch,
   sessionSchema,
   userSchema,
@@ -16,3 +18,13 @@ export const logOut = (refreshToken: string) =>
   api.send("POST", "/auth/logout", { body: { refreshToken }, anonymous: true });
 
 export const updateProfile = (body: ProfilePatch) => api.patch("/account", userSchema, { body });
+
+export const changePassword = (body: PasswordChange) => api.send("POST", "/account/password", { body });
+
+export const requestResetCode = (email: string) =>
+  api.send("POST", "/auth/forgot-password", { body: { email }, anonymous: true });
+
+export const resetPassword = (body: PasswordReset) =>
+  api.post("/auth/reset-password", sessionSchema, { body, anonymous: true });
+
+export const deleteAccount = () => api.send("DELETE", "/account");
