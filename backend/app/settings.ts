@@ -8,6 +8,8 @@ export interface Issuer {
   name: string;
   taxRegime: string;
   postalCode: string;
+  /** The time zone of that postal code, which dates the invoices. Mexico City's unless given. */
+  timeZone?: string;
 }
 
 /** What the server runs with, already checked. */

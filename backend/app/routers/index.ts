@@ -3,6 +3,8 @@ import { accountRouter } from "./account";
 import { agentsRouter } from "./agents";
 import { authRouter } from "./auth";
 import { companyRouter } from "./company";
+import { invoicesRouter } from "./invoices";
+import { taxProfilesRouter } from "./tax-profiles";
 import { notificationsRouter } from "./notifications";
 import { addressesRouter } from "./addresses";
 import { coverageRouter } from "./coverage";
@@ -19,4 +21,6 @@ export const routers: Router[] = [
   coverageRouter,
   backofficeCoverageRouter,
   importsRouter,
+  taxProfilesRouter,
+  invoicesRouter,
 ];

@@ -24,6 +24,9 @@ export const taxProfiles = pgTable(
 );
 export type TaxProfileRow = typeof taxProfiles.$inferSelect;
 
+/** Written out, not as a parameter, so that prepared statements can use the index of invoices in progress. */
+export const invoiceInProgress = sql`"invoices"."status" = 'requested'`;
+
 export const invoices = pgTable(
   "invoices",
   {
@@ -46,6 +49,7 @@ export const invoices = pgTable(
     uuid: text(),
     error: text(),
     attempts: integer().notNull().default(0),
+    /** Not to be sent again before this. Null on a request that is yet to be sent. */
     dueAt: instant(),
     requestedAt: instant().notNull(),
     createdAt: instant().notNull(),
