@@ -1,5 +1,6 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyRequest } from "fastify";
+import { EVENTS_PATH } from "../gateways/payment/contract";
 import { MINUTE } from "../lib/time";
 import type { App } from "./router";
 
@@ -10,14 +11,18 @@ const CALLERS_REMEMBERED = 50_000;
 /** The caller's address as the trusted proxies report it. An IPv6 caller owns a whole /64, which counts as one. */
 export const networkAddressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
-const isSignedIn = (request: FastifyRequest): boolean => request.routeOptions.config.access !== "public";
+const isSignedIn = (request: FastifyRequest): boolean => request.caller !== undefined;
 
-/** Counted in each instance's memory, so it costs no query. A route opts out with `config.rateLimit: false`. */
+/** Dispatch, the payment gateway and the load balancer must always get through. */
+const isCompanySystem = ({ routeOptions: { config, url } }: FastifyRequest): boolean =>
+  config.access === "backoffice" || url === EVENTS_PATH || url === "/health";
+
+/** Counted in each instance's memory, so it costs no query. */
 export async function limitRequests(app: App): Promise<void> {
   await app.register(rateLimit, {
     timeWindow: MINUTE,
     cache: CALLERS_REMEMBERED,
-    allowList: (request) => request.routeOptions.config.access === "backoffice",
+    allowList: isCompanySystem,
     keyGenerator: (request) => (isSignedIn(request) ? request.caller.user.id : networkAddressOf(request)),
     max: (request) => REQUESTS_PER_MINUTE[isSignedIn(request) ? "account" : "address"],
   });
