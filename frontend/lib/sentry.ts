@@ -1,5 +1,6 @@
 import * as Sentry from "@sentry/react-native";
 
+import { withoutPersonalData } from "./crashEvent";
 import { settings } from "./settings";
 
 Sentry.init({
@@ -7,7 +8,10 @@ Sentry.init({
   sendDefaultPii: false,
   // Breadcrumbs record URLs, tapped labels and console output, all of which can name a person or a home.
   maxBreadcrumbs: 0,
-  beforeSend: ({ user, request, extra, breadcrumbs, ...event }) => event,
+  // Nothing is sent while nothing goes wrong.
+  enableAutoSessionTracking: false,
+  sendClientReports: false,
+  beforeSend: withoutPersonalData,
 });
 
 export function capture(error: unknown) {
