@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { refreshInvoices } from "@/lib/invoiceCache";
 import { recordOrderChange } from "@/lib/orderCache";
 
 import { useLiveEvent, useLiveSocket } from "./useLive";
@@ -12,5 +13,8 @@ export function useLiveUpdates() {
   useLiveSocket();
   useLiveEvent("connect", refetchAll);
   useLiveEvent("account:changed", refetchAll);
+  useLiveEvent("notification:new", ({ kind }) => {
+    if (kind.startsWith("invoice_")) void refreshInvoices(queries);
+  });
   useLiveEvent("order:changed", (order) => recordOrderChange(queries, order));
 }

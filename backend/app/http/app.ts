@@ -38,7 +38,11 @@ export async function buildApp(ctx: Context, extraRouters: Router[]): Promise<Ap
     // The payment popup must be able to tell the page that opened it that it is done.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
-      directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", "https://*.sentry.io"] },
+      directives: {
+        upgradeInsecureRequests: null,
+        frameSrc: ["'self'", "blob:"],
+        connectSrc: ["'self'", "https://*.sentry.io"],
+      },
     },
   });
   forbidCaching(app);

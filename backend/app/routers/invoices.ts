@@ -66,7 +66,7 @@ export const invoicesRouter: Router = (app, ctx) => {
         const { name, content } = await invoiceFile(ctx, caller.user.id, params.id, format);
         return reply
           .type(type)
-          .headers({ "content-disposition": `attachment; filename="${name}"`, "cache-control": "no-store" })
+          .headers({ "content-disposition": `attachment; filename="${name}"` })
           .send(content);
       },
     );

@@ -29,8 +29,18 @@ export async function exchange(request: AxiosRequestConfig, accessToken?: string
 
   setOnline(!GATEWAY_FAILURES.includes(status));
   if (status < 300) return data;
-  const refusal = status < 500 ? errorSchema.safeParse(data).data?.error : undefined;
-  throw new RequestError(refusal ?? null, status);
+  throw new RequestError(status < 500 ? refusalIn(data, request) : null, status);
+}
+
+/** A refused download arrives as bytes, like the file that was asked for. */
+function refusalIn(body: unknown, { responseType }: AxiosRequestConfig) {
+  try {
+    const isBytes = responseType === "arraybuffer";
+    return errorSchema.parse(isBytes ? JSON.parse(new TextDecoder().decode(body as ArrayBuffer)) : body)
+      .error;
+  } catch {
+    return null;
+  }
 }
 
 /** Only our server's own 401 counts: a Wi-Fi sign-in page must not end the session. */

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { create } from "zustand";
 
 import { type AccountStorage, openAccountStorage } from "@/lib/accountStorage";
+import { reportError } from "@/lib/crashReports";
+import { erasePrivateFiles } from "@/lib/privateFiles";
 import { vault } from "@/lib/vault";
 
 const sessionSchema = tokensSchema.extend({ accountId: z.string() });
@@ -39,6 +41,7 @@ async function adopt(next: Session | null) {
 
   lifetime.abort();
   storage?.close();
+  await erasePrivateFiles().catch(reportError);
   const nextStorage = await openAccountStorage(next?.accountId ?? null);
   useSessionStore.setState({ session: next, storage: nextStorage, lifetime: new AbortController() });
 }
