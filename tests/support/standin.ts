@@ -21,6 +21,7 @@ export function createSettableClock() {
 export async function startStandin({
   port = 0,
   databaseUrl = "",
+  db = databaseUrl ? openPostgres(databaseUrl) : openInMemory(),
   settings = {},
   gateways = {},
   log = createLogger(process.env.LOG_LEVEL ?? "error"),
@@ -57,7 +58,7 @@ export async function startStandin({
       demoSignIn: null,
       ...settings,
     },
-    db: await (databaseUrl ? openPostgres(databaseUrl) : openInMemory()),
+    db: await db,
     clock,
     gateways: { ...sandboxes.gateways, mail: { send: async (mail) => void mails.push(mail) }, ...gateways },
     log,
