@@ -1,6 +1,7 @@
 import { passwordChangeInput, profilePatch, userSchema } from "@gas-delivery/domain/schemas/account";
 import { networkAddressOf } from "../http/request-limit";
 import { noContent, type Router } from "../http/router";
+import { deleteAccount } from "../services/accounts/deletion";
 import { changePassword } from "../services/accounts/password-change";
 import { updateProfile } from "../services/accounts/profile";
 import { presentUser } from "../services/accounts/users";
@@ -22,6 +23,21 @@ export const accountRouter: Router = (app, ctx) => {
       schema: { summary: "Change the name or the phone", body: profilePatch, response: { 200: userSchema } },
     },
     ({ caller, body }) => updateProfile(ctx, caller.user.id, body),
+  );
+
+  app.delete(
+    "/account",
+    {
+      config: { access: "customer" },
+      schema: {
+        summary: "Delete the account, unless an order, payment or invoice is in progress",
+        response: noContent,
+      },
+    },
+    async ({ caller }, reply) => {
+      await deleteAccount(ctx, caller.user.id);
+      return reply.code(204).send();
+    },
   );
 
   app.post(
