@@ -17,6 +17,8 @@ export const colors = {
   onFill: "#ffffff",
   scrim: "rgba(15, 23, 42, 0.5)",
   shadow: "rgba(15, 23, 42, 0.16)",
+  /** A covered area on a map, with the streets showing through. */
+  zoneFill: "rgba(10, 126, 164, 0.14)",
   transparent: "transparent",
   info: { fill: "#f0f9ff", border: "#7dd3fc", text: "#0369a1" },
   good: { fill: "#f0fdf4", border: "#86efac", text: "#15803d" },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -24,6 +24,7 @@ interface ScreenProps {
   frame?: "stack" | "tab" | "bare";
   /** With false the children fill the screen without gutters, for a list or map that scrolls itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Lifts the cap on the content's width. */
   wide?: boolean;
   onRefresh?: () => unknown;
@@ -38,6 +39,7 @@ export function Screen({
   title,
   frame = title ? "tab" : "stack",
   scroll = true,
+  scrollRef,
   wide = false,
   onRefresh,
   footer,
@@ -69,6 +71,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={distanceFromTop} style={layout.fill}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             {...keyboardScrollable}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
