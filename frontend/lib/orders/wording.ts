@@ -1,0 +1,20 @@
+import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import type { Order } from "@gas-delivery/domain/schemas/order";
+import type { TFunction } from "i18next";
+
+import { formatLongDate } from "@/lib/dates";
+
+type Translate = TFunction<"orders">;
+
+/** The liters delivered, or until then those ordered. */
+export const litersText = (t: Translate, order: Order) =>
+  t("liters", { liters: formatCount(order.litersDelivered ?? order.litersRequested) });
+
+export const totalText = (order: Order) => formatPesos(order.finalTotal ?? order.total);
+
+/** "Saturday 16 January, 08:00–12:00", or nothing for an order wanted as soon as possible. */
+export function windowText(t: Translate, { scheduledDate, windowStart: start, windowEnd: end }: Order) {
+  if (scheduledDate === null) return undefined;
+  const day = formatLongDate(scheduledDate);
+  return t("window", { day: day.charAt(0).toUpperCase() + day.slice(1), start, end });
+}
