@@ -1,7 +1,23 @@
 import type { Context } from "../context";
 import { Refusal } from "../lib/refusal";
+import { SECOND } from "../lib/time";
 import { identify } from "../services/accounts/sessions";
+import { standingSessions } from "../services/chat/live-sessions";
+import { acceptChat } from "./chat";
 import { rooms, type LiveServer } from "./live";
+
+const SESSION_CHECK_INTERVAL = 30 * SECOND;
+
+/** Ending a session disconnects its sockets, but an instance cut off from the others at that moment misses it. */
+export async function dropEndedSessions(io: LiveServer, ctx: Context): Promise<void> {
+  const sockets = [...io.of("/").sockets.values()];
+  if (sockets.length === 0) return;
+  const callers = sockets.map((socket) => socket.data.caller);
+  const standing = await standingSessions(ctx, ctx.db, callers);
+  for (const socket of sockets) {
+    if (!standing.has(socket.data.caller.sessionId)) socket.disconnect(true);
+  }
+}
 
 /** A socket proves its session once, and then lasts until that session ends. */
 export function acceptConnections(io: LiveServer, ctx: Context): void {
@@ -23,5 +39,12 @@ export function acceptConnections(io: LiveServer, ctx: Context): void {
       rooms.session(sessionId),
       ...(user.role === "agent" ? [rooms.agents] : []),
     ]);
+    acceptChat(socket, ctx);
   });
+
+  const timer = setInterval(
+    () => void ctx.background.start("session check", () => dropEndedSessions(io, ctx)),
+    SESSION_CHECK_INTERVAL,
+  ).unref();
+  ctx.stopping.addEventListener("abort", () => clearInterval(timer));
 }

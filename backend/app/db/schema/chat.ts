@@ -4,6 +4,7 @@ import { bigint, boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzl
 import { instant, sequence, uuidKey } from "../columns";
 import { users } from "./accounts";
 
+/** Stored with its first message, under its customer's id: a phone can address it without asking first. */
 export const conversations = pgTable(
   "conversations",
   {
@@ -40,3 +41,4 @@ export const chatMessages = pgTable(
   },
   (t) => [index().on(t.conversationId, t.seq), uniqueIndex().on(t.conversationId, t.senderId, t.clientId)],
 );
+export type ChatMessageRow = typeof chatMessages.$inferSelect;
