@@ -1,4 +1,4 @@
-import { describeIssue } from "@gas-delivery/domain/messages";
+import { describeIssue, messageFor } from "@gas-delivery/domain/messages";
 import { toDecimal } from "@gas-delivery/domain/money";
 import { slugInput } from "@gas-delivery/domain/schemas/common";
 import { priceInput } from "@gas-delivery/domain/schemas/coverage-admin";
@@ -74,26 +74,31 @@ export function zoneReader(zones: ZoneName[]): (text: string) => string {
   };
 }
 
+/** A number without what a spreadsheet does to it: a decimal comma, padding zeros, 10.609999999999999, 1.061E+01. */
+const tidyNumber = (text: string): string =>
+  text
+    .normalize("NFKC")
+    .replace(/^[−–]/, "-")
+    .replace(/(\d),(\d)/, "$1.$2")
+    .replace(/\d+\.\d+(e[+-]\d+)?/i, (number) => String(Number(Number(number).toPrecision(12))));
+
 export function readPrice(text: string): string {
-  const plain = text
-    .replace(/\s*(\/|por|per)\s*(l|lt|litro|liter|litre)\.?$/i, "")
-    // No liter costs thousands, so a comma is decimal, except before exactly three digits.
-    .replace(/(\d),(\d{1,2}|\d{4,})(?![\d.,])/, "$1.$2")
-    // A spreadsheet pads decimals with zeros, or writes 10.61 as 10.609999999999999.
-    .replace(/\d+\.\d{3,}/, (number) => String(Number(Number(number).toPrecision(12))));
-  const { value } = readPesos(plain);
-  if (value === undefined || /,\d{3}/.test(plain))
+  if (/\d,\d{3}(?!\d)/.test(text)) throw new BadValue(messageFor("ambiguous_comma", "en"));
+  const { value } = readPesos(
+    tidyNumber(text).replace(/\s*(\/|por|per)\s*(l|lt|litro|liter|litre)\.?$/i, ""),
+  );
+  if (value === undefined)
     throw new BadValue("Write the pesos per liter with at most two decimals, such as 10.61.");
   return valid(priceInput.shape.pricePerLiter, toDecimal(value));
 }
 
 const MEXICO = { lat: [14, 33], lng: [-119, -86] } as const;
 const DEGREES =
-  /^([+-]?)(\d+(?:\.\d+)?)(?:[°º](?:(\d+(?:\.\d+)?)['′’](?:(\d+(?:\.\d+)?)(?:["″”]|''|′′))?)?)?([NSEWO]?)$/i;
+  /^([+-]?)(\d+(?:\.\d+)?)(?:°(?:(\d+(?:\.\d+)?)['′’](?:(\d+(?:\.\d+)?)(?:["”]|''|′′))?)?)?([NSEWO]?)$/i;
 
 /** Decimal degrees, or degrees, minutes and seconds as map apps copy them. */
 function readDegrees(text: string): number {
-  const match = DEGREES.exec(text.replace(/\s/g, "").replace(/^[−–]/, "-").replace(",", "."));
+  const match = DEGREES.exec(tidyNumber(text.replace("º", "°")).replace(/\s/g, ""));
   const [, sign, degrees, minutes = "0", seconds = "0", side = ""] = match ?? [];
   if (!degrees || Number(minutes) >= 60 || Number(seconds) >= 60)
     throw new BadValue("Write degrees, such as 20.5931 or -100.3897.");

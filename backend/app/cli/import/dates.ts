@@ -4,7 +4,7 @@ import { Info } from "luxon";
 import { BadValue, slugOf } from "./cells";
 
 const LOCALES = ["es", "en"];
-const monthNames = LOCALES.map((locale) => Info.months("long", { locale }));
+const monthNames = LOCALES.map((locale) => Info.months("long", { locale }).map(slugOf));
 const weekdayNames = LOCALES.flatMap((locale) => Info.weekdays("long", { locale })).map(slugOf);
 
 /** A spreadsheet adds a time to a date whose cell is so formatted. */
@@ -32,6 +32,10 @@ export function readDate(text: string): PlainDate {
   const twoDigits = (part: string | number) => String(part).padStart(2, "0");
   const date = `${year.length === 2 ? `20${year}` : year}-${twoDigits(monthNamed(month) || month)}-${twoDigits(day)}`;
   if (date.startsWith("20") && dateInput.safeParse(date).success) return date;
+  if (/^\d{5}$/.test(text))
+    throw new BadValue(
+      "This is a spreadsheet's number for a day. Format the column as dates and save again.",
+    );
   throw new BadValue(
     "Write a real date of this century with the day first, such as 17/01/2027, or as 2027-01-17.",
   );

@@ -31,6 +31,7 @@ export async function readText(file: string, encoding: string): Promise<string> 
   const { size } = await stat(file).catch(unreadable);
   if (size > MAX_FILE_MB * 2 ** 20) throw refuseImport([`${file} is larger than ${MAX_FILE_MB} MB.`]);
   const bytes = await readFile(file).catch(unreadable);
+  if (bytes.length === 0) throw refuseImport([`${file} is empty.`]);
   try {
     // Unless it streams, Node 20 reads windows-1252 as Latin-1, which has no dashes or curly quotes.
     return decoder.decode(bytes, { stream: true }) + decoder.decode();

@@ -42,6 +42,7 @@ const PRICE_COLUMNS = {
     ],
   },
   pricePerLiter: {
+    decimal: true,
     headers: [
       "precio",
       "price",
@@ -49,6 +50,7 @@ const PRICE_COLUMNS = {
       "price per litre",
       "precio por litro",
       "precio litro",
+      "precio con iva",
       "precio del litro",
       "precio x litro",
       "precio/l",
@@ -63,8 +65,8 @@ const STATION_COLUMNS = {
     optional: true,
   },
   name: { headers: ["nombre", "name", "estación", "station", "station name", "nombre de la estación"] },
-  lat: { headers: ["latitud", "latitude", "lat"] },
-  lng: { headers: ["longitud", "longitude", "lng", "lon", "long"] },
+  lat: { headers: ["latitud", "latitude", "lat"], decimal: true },
+  lng: { headers: ["longitud", "longitude", "lng", "lon", "long"], decimal: true },
   hours: { headers: ["horario", "hours", "horarios", "horas", "horario de atención", "opening hours"] },
   zoneId: { headers: ZONE_HEADERS },
 };

@@ -11,6 +11,7 @@ export interface Column {
   /** The headers that name it. The first is the one to suggest. */
   headers: string[];
   optional?: boolean;
+  decimal?: boolean;
 }
 
 export interface Row<Name extends string> {
@@ -37,12 +38,14 @@ export interface TableFormat<Name extends string, Item> {
 const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : "") + String.fromCharCode(65 + (index % 26));
 
+/** Notes that leave a header's meaning alone, unlike "($/kg)" or "(sin IVA)". */
+const HARMLESS_NOTE = /^((mxn|pesos|l|lt|litro|liter|por|per|con|iva|dd|mm|aaaa|yyyy|grados|degrees)(-|$))*$/;
+
 /** "Precio por litro ($/L)", "precio_por_litro" and "PrecioPorLitro" are one header. */
-const headerKey = (text: string): string =>
-  slugOf(text.replace(/[([]([^)\]]*)[)\]]/g, (_, unit: string) => (/k/i.test(unit) ? unit : ""))).replaceAll(
-    "-",
-    "",
-  );
+function headerKey(text: string): string {
+  const bare = text.replace(/[([].*?[)\]]/g, (note) => (HARMLESS_NOTE.test(slugOf(note)) ? "" : note));
+  return slugOf(bare).replaceAll("-", "");
+}
 
 function rowsOf(text: string, delimiter: string, to?: number): string[][] {
   const rows = parse(text, {
@@ -92,12 +95,14 @@ function findHeader(text: string, columns: [string, Column][]) {
 
 type Header = ReturnType<typeof findHeader>;
 
-/** An unquoted `10,61` among commas would otherwise pass for 10. */
-function spills(cells: string[], header: Header): boolean {
-  const width = header.cells.findLastIndex(Boolean) + 1;
-  const endsInUnreadColumn = !header.names[width - 1];
-  return cells.slice(width).some(Boolean) || (endsInUnreadColumn && cells.length > header.cells.length);
-}
+const spills = (cells: string[], header: Header): boolean =>
+  cells.slice(header.cells.findLastIndex(Boolean) + 1).some(Boolean);
+
+/** An unquoted `10,61` among commas would pass for 10, with 61 in a column that nobody reads. */
+const looksSplit = (cells: string[], at: number, header: Header): boolean =>
+  header.delimiter === "," &&
+  !header.names[at + 1] &&
+  /^[-$\s]*\d+,\d+$/.test(`${cells[at]},${cells[at + 1]}`);
 
 function bodyOf(text: string, header: Header) {
   try {
@@ -134,9 +139,17 @@ export function readTable<Name extends string, Item>(
         : `Row ${rowNumber}, column ${columnLetter(at)} (${header.cells[at]})`;
     };
     const read: Row<Name>["read"] = (name, reader) => {
-      const cell = cells[header.names.indexOf(name)];
+      const at = header.names.indexOf(name);
+      const cell = cells[at];
       if (!cell) throw new BadValue(`${place(name)}: it is empty.`);
-      return located(`${place(name)}: ${JSON.stringify(cell.slice(0, 60))}`, () => reader(cell));
+      return located(`${place(name)}: ${JSON.stringify(cell.slice(0, 60))}`, () => {
+        if (columns[name].decimal && looksSplit(cells, at, header)) {
+          throw new BadValue(
+            `The next cell, ${cells[at + 1]}, could be its decimals. Write them after a dot, as in 10.00.`,
+          );
+        }
+        return reader(cell);
+      });
     };
 
     try {
