@@ -1,6 +1,5 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyRequest } from "fastify";
-import { EVENTS_PATH } from "../gateways/payment/contract";
 import { MINUTE } from "../lib/time";
 import type { App } from "./router";
 
@@ -13,16 +12,12 @@ export const networkAddressOf = (request: FastifyRequest): string => normalizeIP
 
 const isSignedIn = (request: FastifyRequest): boolean => request.caller !== undefined;
 
-/** Dispatch, the payment gateway and the load balancer must always get through. */
-const isCompanySystem = ({ routeOptions: { config, url } }: FastifyRequest): boolean =>
-  config.access === "backoffice" || url === EVENTS_PATH || url === "/health";
-
-/** Counted in each instance's memory, so it costs no query. */
+/** Counted in each instance's memory, so it costs no query. A route opts out with `config.rateLimit: false`. */
 export async function limitRequests(app: App): Promise<void> {
   await app.register(rateLimit, {
     timeWindow: MINUTE,
     cache: CALLERS_REMEMBERED,
-    allowList: isCompanySystem,
+    allowList: (request) => request.routeOptions.config.access === "backoffice",
     keyGenerator: (request) => (isSignedIn(request) ? request.caller.user.id : networkAddressOf(request)),
     max: (request) => REQUESTS_PER_MINUTE[isSignedIn(request) ? "account" : "address"],
   });

@@ -9,7 +9,7 @@ export const companyRouter: Router = (app, ctx) => {
   app.get(
     "/health",
     {
-      config,
+      config: { ...config, rateLimit: false },
       schema: {
         summary: "Whether the database answers",
         response: { 200: z.object({ status: z.literal("ok") }) },
