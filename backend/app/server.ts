@@ -10,6 +10,7 @@ import { jobs } from "./jobs";
 import { runJobs } from "./jobs/runner";
 import { createBackground } from "./lib/background";
 import { ownUrl } from "./lib/own-url";
+import { adoptExpiryRule } from "./services/points/expiry";
 import type { Settings } from "./settings";
 import { joinInstances } from "./sockets/cluster";
 import { acceptConnections } from "./sockets/connections";
@@ -60,6 +61,7 @@ async function start({ extraRouters = [], beforeListening, ...parts }: ServerPar
   };
 
   await claimForMode(db, settings.mode);
+  await adoptExpiryRule(ctx);
   await beforeListening?.(ctx);
   const app = await buildApp(ctx, extraRouters);
   // An open websocket would keep the HTTP server from closing.

@@ -29,6 +29,7 @@ export const en = {
   quote_changed: "The total changed. Check it and confirm again.",
   not_cancellable: "This order can no longer be cancelled.",
   not_payable: "This order is not waiting for a payment.",
+  payment_unavailable: "Card payments are not available right now. Try again, or pay on delivery.",
   invalid_transition: "An order that is {from} cannot become {to}.",
   tax_profile_limit: "You can save up to {max} tax profiles. Delete one to add another.",
   tax_profile_in_use: "An open order will be invoiced to this tax profile, so it cannot be deleted yet.",

@@ -29,6 +29,7 @@ export const es: typeof en = {
   quote_changed: "El total cambió. Revísalo y confirma de nuevo.",
   not_cancellable: "Este pedido ya no se puede cancelar.",
   not_payable: "Este pedido no tiene un pago pendiente.",
+  payment_unavailable: "El pago con tarjeta no está disponible por ahora. Reintenta o paga al recibir.",
   invalid_transition: "Un pedido en {from} no puede pasar a {to}.",
   tax_profile_limit: "Puedes guardar hasta {max} perfiles fiscales. Elimina uno para agregar otro.",
   tax_profile_in_use:

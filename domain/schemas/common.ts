@@ -20,7 +20,7 @@ export const errorSchema = z.object({
 export type ApiError = z.infer<typeof errorSchema>["error"];
 
 // What people and other systems send.
-export const idInput = z.guid();
+export const idInput = z.guid().toLowerCase();
 export const idParams = z.object({ id: idInput });
 /** An id that the operator chooses, such as `monterrey-metro`. */
 export const slugInput = z.string().regex(/^[A-Za-z0-9][\w.-]{0,63}$/);
