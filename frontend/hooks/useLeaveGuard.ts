@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
+import { holdPage } from "@/lib/holdPage";
 import { i18n } from "@/lib/i18n";
 import { askToConfirm } from "@/lib/stores/dialog";
 
@@ -16,6 +17,7 @@ const askToDiscard = () =>
 export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const finished = useRef(false);
+  useEffect(() => (hasChanges ? holdPage() : undefined), [hasChanges]);
   usePreventRemove(hasChanges, async ({ data }) => {
     if (finished.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
