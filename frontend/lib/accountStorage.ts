@@ -8,6 +8,8 @@ export interface AccountStorage {
   getItem(name: string): string | null;
   setItem(name: string, value: string): void;
   removeItem(name: string): void;
+  /** Resolves once all that was set so far is on disk. */
+  flush(): Promise<void>;
   /** Ignores every later write, such as a throttled save that comes after signing out. */
   close(): void;
 }
@@ -19,17 +21,19 @@ export async function openAccountStorage(accountId: string | null): Promise<Acco
   const prefix = accountId ? `${ACCOUNTS}${accountId}/` : `${surface}/public/`;
   const values = new Map(await eraseOthersAndLoad(prefix).catch(startEmpty));
   let open = true;
+  let lastWrite = Promise.resolve();
 
   return {
     getItem: (name) => values.get(prefix + name) ?? null,
     setItem(name, value) {
       if (!open || values.get(prefix + name) === value) return;
       values.set(prefix + name, value);
-      AsyncStorage.setItem(prefix + name, value).catch(reportError);
+      lastWrite = AsyncStorage.setItem(prefix + name, value).catch(reportError);
     },
     removeItem(name) {
       if (open && values.delete(prefix + name)) AsyncStorage.removeItem(prefix + name).catch(reportError);
     },
+    flush: () => lastWrite,
     close() {
       open = false;
     },

@@ -1,3 +1,57 @@
-export const en = {};
+export const en = {
+  orderGas: "Order gas",
+  priceIn: "LP gas in {{zone}}",
+  perLiter: "/ L",
+  since: "since {{date}}",
+  lastTime: "Last time: {{liters}} L · {{method}}",
+  unfinished: "Unfinished order: {{liters}} L · {{method}}",
+  unfinishedPlain: "You have an unfinished order",
+  methods: { cash: "cash", terminal: "terminal", card: "card" },
+  notPlaced: "Your last order didn't reach us. Open it to confirm again.",
+  offline: "Ordering in the app needs a connection, but you can still reach us:",
+  moreOrders_one: "{{count}} more open order",
+  moreOrders_other: "{{count}} more open orders",
+  points: {
+    balance_one: "{{points}} point",
+    balance_other: "{{points}} points",
+    worth: "Worth {{amount}} off your next orders",
+    howToEarn: "Earn 1 point for every {{amount}} you pay",
+    expire: "They expire on {{date}} unless you get a delivery first",
+  },
+  stations: "Stations",
+  chat: "Chat",
+  empty: {
+    title: "Add your first address",
+    message: "Tell us where your tank is to see today's price and order.",
+    add: "Add address",
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  orderGas: "Pedir gas",
+  priceIn: "Gas LP en {{zone}}",
+  perLiter: "/ L",
+  since: "desde el {{date}}",
+  lastTime: "La última vez: {{liters}} L · {{method}}",
+  unfinished: "Pedido sin terminar: {{liters}} L · {{method}}",
+  unfinishedPlain: "Tienes un pedido sin terminar",
+  methods: { cash: "efectivo", terminal: "terminal", card: "tarjeta" },
+  notPlaced: "Tu último pedido no nos llegó. Ábrelo para confirmar de nuevo.",
+  offline: "Para pedir en la app necesitas conexión, pero aún puedes contactarnos:",
+  moreOrders_one: "{{count}} pedido abierto más",
+  moreOrders_other: "{{count}} pedidos abiertos más",
+  points: {
+    balance_one: "{{points}} punto",
+    balance_other: "{{points}} puntos",
+    worth: "Valen {{amount}} de descuento",
+    howToEarn: "Gana 1 punto por cada {{amount}} que pagues",
+    expire: "Vencen el {{date}} si no recibes un pedido antes",
+  },
+  stations: "Estaciones",
+  chat: "Chat",
+  empty: {
+    title: "Agrega tu primera dirección",
+    message: "Dinos dónde está tu tanque para ver el precio de hoy y pedir.",
+    add: "Agregar dirección",
+  },
+};

@@ -1,0 +1,59 @@
+import { formatCount } from "@gas-delivery/domain/money";
+import type { Home, HomeAddress } from "@gas-delivery/domain/schemas/home";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { space } from "@/constants/spacing";
+import { sameChoices, usualDraft } from "@/lib/ordering/draft";
+import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
+import { reviewDraft } from "@/lib/ordering/review";
+
+interface NextOrderLineProps {
+  home: Home;
+  address: HomeAddress;
+}
+
+/** Says what "Order gas" will open with, so that the second tap is never a surprise. */
+export function NextOrderLine({ home, address }: NextOrderLineProps) {
+  const { t } = useTranslation("home");
+  const saved = useDraftStore((state) => unfinishedDraft(state));
+  const draft =
+    saved?.addressId === address.id && !sameChoices(saved, usualDraft(saved.id, address, home))
+      ? saved
+      : null;
+  const { lastOrder } = address;
+
+  function words() {
+    if (!draft) {
+      return (
+        lastOrder &&
+        t("lastTime", {
+          liters: formatCount(lastOrder.liters),
+          method: t(`methods.${lastOrder.paymentMethod}`),
+        })
+      );
+    }
+    const liters = reviewDraft(draft, address, home, null)?.amount.liters;
+    if (!liters) return t("unfinishedPlain");
+    return t("unfinished", { liters: formatCount(liters), method: t(`methods.${draft.paymentMethod}`) });
+  }
+  const line = words();
+  if (!line) return null;
+
+  const tone = draft ? "info" : "secondary";
+  return (
+    <View style={styles.line}>
+      <Icon name={draft ? "pencil-outline" : "history"} size="sm" tone={tone} />
+      <Text tone={tone} style={layout.fill}>
+        {line}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+});

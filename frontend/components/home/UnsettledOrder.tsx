@@ -1,0 +1,29 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "@/components/ui/Notice";
+import { useLostOrder, useUnpaidOrder } from "@/hooks/useUnsettledOrder";
+import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
+import { showToast } from "@/lib/stores/toast";
+
+/** Follows up an order whose reply was lost or whose card was left unpaid, once the sheet is no longer doing so. */
+export function UnsettledOrder() {
+  const { t } = useTranslation(["home", "ordering"]);
+  const navigation = useNavigation();
+  const active = useIsFocused();
+  const isStillWanted = useDraftStore((saved) => unfinishedDraft(saved)?.id === saved.attempt?.draftId);
+
+  useUnpaidOrder(active);
+  const lost = useLostOrder(active, ({ id, number }) =>
+    showToast({
+      tone: "good",
+      message: t("ordering:lost.found", { number }),
+      onPress: () => navigation.navigate("OrderDetail", { orderId: id }),
+    }),
+  );
+
+  if (!active) return null;
+  if (lost === "checking")
+    return <Notice tone="warning" icon="timer-sand" message={t("ordering:lost.checking")} />;
+  return lost && isStillWanted ? <Notice tone="warning" message={t("notPlaced")} /> : null;
+}

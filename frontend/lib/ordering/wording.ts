@@ -1,0 +1,62 @@
+import { MAX_LITERS, MIN_LITERS, SAFE_FILL_PERCENT } from "@gas-delivery/domain/liters";
+import { messageFor } from "@gas-delivery/domain/messages";
+import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import {
+  type DeliveryWindow,
+  MAX_DAYS_AHEAD,
+  MAX_SCHEDULED_ORDERS,
+  windowTimes,
+} from "@gas-delivery/domain/schedule";
+
+import { currentLanguage, i18n } from "@/lib/i18n";
+
+import type { Review } from "./review";
+
+/** An empty field is not an error: it gets a prompt from `amountHint`. */
+export function amountError({ amount: { mode, problem }, supply: { price } }: Review): string | undefined {
+  const language = currentLanguage();
+  switch (problem) {
+    case null:
+    case "required":
+      return undefined;
+    case "not_whole":
+      return messageFor(mode === "liters" ? "whole_liters" : problem, language);
+    case "gauge_out_of_range":
+      return i18n.t("ordering:amount.gaugeRange");
+    case "tank_too_full":
+      return i18n.t("ordering:amount.tooFull", { min: MIN_LITERS });
+    case "liters_out_of_range":
+      return mode === "pesos"
+        ? i18n.t("ordering:amount.pesosRange", {
+            min: formatPesos(MIN_LITERS * price),
+            max: formatPesos(MAX_LITERS * price),
+          })
+        : messageFor(problem, language, { min: MIN_LITERS, max: MAX_LITERS });
+    default:
+      return messageFor(problem, language);
+  }
+}
+
+export function amountHint({ amount, quote }: Review): string | undefined {
+  if (amount.liters === null || !quote) return i18n.t(`ordering:amount.prompts.${amount.mode}`);
+  const liters = formatCount(amount.liters);
+  if (amount.mode === "pesos")
+    return i18n.t("ordering:amount.buys", { liters, amount: formatPesos(quote.subtotal) });
+  if (amount.mode === "gauge") return i18n.t("ordering:amount.fills", { liters, percent: SAFE_FILL_PERCENT });
+  return undefined;
+}
+
+export function scheduleError({ scheduleProblem }: Review): string | undefined {
+  if (!scheduleProblem) return undefined;
+  const max = scheduleProblem === "schedule_limit" ? MAX_SCHEDULED_ORDERS : MAX_DAYS_AHEAD;
+  return messageFor(scheduleProblem, currentLanguage(), { max });
+}
+
+/** "08:00–12:00" */
+export function windowLabel(window: DeliveryWindow) {
+  const { start, end } = windowTimes(window);
+  return `${start}–${end}`;
+}
+
+/** What an i18next plural needs to show a count with its thousands grouped. */
+export const countedPoints = (count: number) => ({ count, points: formatCount(count) });
