@@ -1,6 +1,10 @@
 import type { FastifyRequest } from "fastify";
+import { invalidField } from "../lib/refusal";
 import type { Settings } from "../settings";
 
 /** This server as the caller reaches it. */
-export const originOf = (request: FastifyRequest, settings: Settings): string =>
-  settings.publicUrl ?? `${request.protocol}://${request.host}`;
+export function originOf(request: FastifyRequest, settings: Settings): string {
+  const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
+  if (!URL.canParse(origin)) throw invalidField("host", "wrong_value");
+  return origin;
+}
