@@ -37,6 +37,7 @@ jest.mock("react-native-maps", () => ({
   default: "MapView",
   Marker: "Marker",
   Polygon: "Polygon",
+  PROVIDER_GOOGLE: "google",
 }));
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
