@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "@/constants/colors";
 import { space, stroke } from "@/constants/spacing";
 import { layout } from "./layout";
-import { Text } from "./Text";
+import { SectionCaption } from "./SectionCaption";
 
 /** Tells a row that the group already draws the card around it. */
 export const InGroup = createContext(false);
@@ -13,11 +13,7 @@ export function Group({ caption, children }: { caption?: string; children: React
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>
-      {caption ? (
-        <Text variant="caption" role="heading" aria-level={2} style={styles.caption}>
-          {caption}
-        </Text>
-      ) : null}
+      {caption ? <SectionCaption>{caption}</SectionCaption> : null}
       <View style={[layout.surface, styles.card]}>
         <InGroup value>
           {rows.map((row, index) => (
@@ -33,7 +29,6 @@ export function Group({ caption, children }: { caption?: string; children: React
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
-  caption: { marginTop: space.xs, paddingHorizontal: space.xs },
   card: { paddingHorizontal: space.md },
   row: { paddingVertical: space.sm },
   divided: { borderTopWidth: stroke.thin, borderTopColor: colors.hairline },
