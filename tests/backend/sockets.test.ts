@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { acceptConnections, dropEndedSessions } from "../../backend/app/sockets/connections";
 import { createLiveServer } from "../../backend/app/sockets/live";
 import { backendForFile } from "../support/backend";
@@ -125,11 +125,10 @@ describe.runIf(postgresUrl)("two instances", () => {
     // An instance starts listening to the others a moment after it starts.
     const customer = await backend.addCustomer();
     const probe = await open(customer, second.url);
-    await expect
-      .poll(() => (backend.ctx.live.toUser(customer.id, "account:changed"), probe.heard("account:changed")), {
-        timeout: 20_000,
-      })
-      .not.toEqual([]);
+    await vi.waitUntil(() => {
+      backend.ctx.live.toUser(customer.id, "account:changed");
+      return probe.heard("account:changed").length > 0;
+    }, 20_000);
   });
   afterAll(() => second.stop());
 

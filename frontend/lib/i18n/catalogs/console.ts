@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  title: "Agent console",
+  signInHint: "For the support team. Sign in with your agent account.",
+  open: "Open conversations",
+  noneOpenTitle: "No open conversations",
+  noneOpenMessage: "A conversation shows here as soon as a customer writes.",
+  waiting: "Awaiting reply",
+  chooseTitle: "Choose a conversation",
+  chooseMessage: "Its messages and the customer's last orders show here.",
+  close: "Close conversation",
+  closed: "Closed",
+  stillOpen: "A new message arrived, so the conversation stays open.",
+  gone: "This customer deleted their account.",
+  customer: "Customer",
+  phone: "Phone",
+  points: "Points",
+  lastOrders: "Last 5 orders",
+  linkHint: "Choose an order to link it to your reply.",
+  noOrders: "No orders yet",
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: "Consola de agentes",
+  signInHint: "Para el equipo de soporte. Inicia sesión con tu cuenta de agente.",
+  open: "Conversaciones abiertas",
+  noneOpenTitle: "No hay conversaciones abiertas",
+  noneOpenMessage: "En cuanto un cliente escriba, su conversación aparecerá aquí.",
+  waiting: "Espera respuesta",
+  chooseTitle: "Elige una conversación",
+  chooseMessage: "Aquí verás sus mensajes y los últimos pedidos del cliente.",
+  close: "Cerrar conversación",
+  closed: "Cerrada",
+  stillOpen: "Llegó un mensaje nuevo, así que la conversación sigue abierta.",
+  gone: "Este cliente eliminó su cuenta.",
+  customer: "Cliente",
+  phone: "Teléfono",
+  points: "Puntos",
+  lastOrders: "Últimos 5 pedidos",
+  linkHint: "Elige un pedido para enlazarlo a tu respuesta.",
+  noOrders: "Aún no tiene pedidos",
+};

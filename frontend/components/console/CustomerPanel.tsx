@@ -1,0 +1,57 @@
+import { streetLine } from "@gas-delivery/domain/address-text";
+import { formatCount } from "@gas-delivery/domain/money";
+import { formatPhone } from "@gas-delivery/domain/phone";
+import type { ConversationDetail } from "@gas-delivery/domain/schemas/chat";
+import { useTranslation } from "react-i18next";
+
+import { statusLooks } from "@/components/orders/statusLooks";
+import { Card } from "@/components/ui/Card";
+import { DetailRow } from "@/components/ui/DetailRow";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import type { LinkedOrder } from "@/hooks/useThread";
+import { formatDateTime } from "@/lib/dates";
+import { litersText, totalText, windowText } from "@/lib/orders/wording";
+
+interface CustomerPanelProps {
+  conversation: ConversationDetail;
+  onLink: (order: LinkedOrder) => void;
+}
+
+export function CustomerPanel({ conversation: { customer, orders }, onLink }: CustomerPanelProps) {
+  const { t } = useTranslation("console");
+  const { t: ofOrders } = useTranslation("orders");
+
+  return (
+    <>
+      <Text variant="heading">{t("customer")}</Text>
+      <Card>
+        <Text selectable>{customer.email}</Text>
+        {customer.phone && <DetailRow label={t("phone")} value={formatPhone(customer.phone)} />}
+        <DetailRow label={t("points")} value={formatCount(customer.pointsBalance)} />
+      </Card>
+
+      <Text variant="heading">{t("lastOrders")}</Text>
+      <Text variant="detail">{t(orders.length > 0 ? "linkHint" : "noOrders")}</Text>
+      {orders.map((order) => (
+        <ListRow
+          key={order.id}
+          title={ofOrders("number", { number: order.number })}
+          amount={totalText(order)}
+          details={[
+            [
+              litersText(ofOrders, order),
+              ofOrders(`payment.method.${order.paymentMethod}`),
+              formatDateTime(order.createdAt),
+            ].join(" · "),
+            order.address && streetLine(order.address),
+            windowText(ofOrders, order),
+          ]}
+          pill={{ label: ofOrders(`status.${order.status}`), tone: statusLooks[order.status].tone }}
+          trailingIcon="link-variant"
+          onPress={() => onLink(order)}
+        />
+      ))}
+    </>
+  );
+}

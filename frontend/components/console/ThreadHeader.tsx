@@ -1,0 +1,59 @@
+import type { ConversationDetail } from "@gas-delivery/domain/schemas/chat";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { useCloseConversation } from "@/hooks/useConsole";
+import { errorMessage } from "@/lib/errors";
+import { showToast } from "@/lib/stores/toast";
+
+import { columns } from "./columns";
+
+interface ThreadHeaderProps {
+  conversation: ConversationDetail;
+  /** The sequence of the newest message on screen. */
+  lastSeen: number | undefined;
+  onClosed: () => void;
+}
+
+export function ThreadHeader({
+  conversation: { id, open, customer },
+  lastSeen,
+  onClosed,
+}: ThreadHeaderProps) {
+  const { t } = useTranslation("console");
+  const closing = useCloseConversation(id);
+
+  const close = () =>
+    closing.mutate(
+      { lastSeen },
+      {
+        onSuccess: (after) => (after.open ? showToast({ message: t("stillOpen") }) : onClosed()),
+        onError: (error) => showToast({ tone: "danger", message: errorMessage(error) }),
+      },
+    );
+
+  return (
+    <View style={columns.bar}>
+      <Text variant="heading" numberOfLines={1} style={layout.fill}>
+        {customer.name ?? customer.email}
+      </Text>
+      {open ? (
+        <Button
+          variant="secondary"
+          icon="check"
+          label={t("close")}
+          onPress={close}
+          loading={closing.isPending}
+          disabled={lastSeen === undefined}
+          needsConnection
+        />
+      ) : (
+        <Pill label={t("closed")} />
+      )}
+    </View>
+  );
+}
