@@ -1,0 +1,306 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, test } from "vitest";
+import { resetCodes, tokens, users } from "../../backend/app/db/schema/accounts";
+import { DAY, MINUTE } from "../../backend/app/lib/time";
+import { backendForFile, refusalOf } from "../support/backend";
+import { httpClient, ok, PASSWORD } from "../support/client";
+import { openSocket } from "../support/sockets";
+
+const backend = await backendForFile();
+const { anonymous, backoffice, ctx } = backend;
+
+const NEW_PASSWORD = "another sample password";
+const newEmail = () => `${randomUUID()}@example.com`;
+const newCustomer = () => backend.addCustomer({ address: null });
+const logIn = (email, password = PASSWORD) => anonymous.post("/auth/login", { email, password });
+const refresh = ({ refreshToken }) => anonymous.post("/auth/refresh", { refreshToken });
+const statusWith = async ({ accessToken }) =>
+  (await httpClient(backend.url, () => accessToken).get("/account")).status;
+const wait = (ms) => backend.clock.set(backend.clock.now().getTime() + ms);
+
+describe("signing up and in", () => {
+  test("an e-mail ignores case and outer spaces", async () => {
+    const { user } = await ok(
+      anonymous.post("/auth/register", { email: " Muestra@Example.COM ", password: PASSWORD }),
+    );
+    expect(user).toMatchObject({ email: "muestra@example.com", name: null, phone: null, pointsBalance: 0 });
+    expect((await ok(logIn("MUESTRA@example.com "))).user.id).toBe(user.id);
+    const again = anonymous.post("/auth/register", { email: "muestra@EXAMPLE.com", password: PASSWORD });
+    expect(await refusalOf(again)).toMatchObject({ code: "email_taken", field: "email" });
+  });
+
+  test("simultaneous sign-ups with one e-mail make one account", async () => {
+    const credentials = { email: newEmail(), password: PASSWORD };
+    const answers = await Promise.all(
+      Array.from({ length: 5 }, () => anonymous.post("/auth/register", credentials)),
+    );
+    expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409, 409]);
+  });
+
+  test.each(["a".repeat(8), "a".repeat(128), " ".repeat(8), "🔥".repeat(128)])(
+    "password %# is taken",
+    async (password) => {
+      const email = newEmail();
+      await ok(anonymous.post("/auth/register", { email, password }));
+      expect((await logIn(email, password)).status).toBe(200);
+    },
+  );
+
+  test.each([7, 129])("a password of %i characters is refused", async (length) => {
+    const call = anonymous.post("/auth/register", { email: newEmail(), password: "a".repeat(length) });
+    expect(await refusalOf(call)).toMatchObject({ code: "invalid_input", field: "password" });
+  });
+
+  test("both encodings of ñ are the same password", async () => {
+    const email = newEmail();
+    await ok(anonymous.post("/auth/register", { email, password: "contraseña".normalize("NFD") }));
+    expect((await logIn(email, "contraseña".normalize("NFC"))).status).toBe(200);
+  });
+
+  test("a wrong password and an unknown e-mail get the same answer", async () => {
+    const wrong = await refusalOf(logIn((await newCustomer()).email, "not the password"));
+    expect(wrong.status).toBe(401);
+    expect(await refusalOf(logIn(newEmail()))).toEqual(wrong);
+  });
+});
+
+describe("the profile", () => {
+  test.each([
+    "442 123 4567",
+    "(442) 123-4567",
+    "+52 442 123 4567",
+    "+52 1 442 123 4567",
+    "044 442 123 4567",
+    "045 442 123 4567",
+  ])("%s is stored as ten digits", async (phone) => {
+    const customer = await newCustomer();
+    await ok(customer.patch("/account", { phone }));
+    expect(await ok(customer.get("/account"))).toMatchObject({
+      phone: "4421234567",
+      name: "Cliente de muestra",
+    });
+  });
+
+  test("a bad phone is named, and nothing is saved", async () => {
+    const customer = await newCustomer();
+    const refusal = await refusalOf(customer.patch("/account", { name: "Otro", phone: "442 123 456" }));
+    expect(refusal).toMatchObject({ code: "invalid_input", field: "phone" });
+    expect((await ok(customer.get("/account"))).name).toBe("Cliente de muestra");
+  });
+
+  test("accents, Ñ and emoji survive, and only the name and phone can be set", async () => {
+    const customer = await newCustomer();
+    await ok(
+      customer.patch("/account", {
+        name: "Muestra Ñúñez 🔥",
+        role: "agent",
+        pointsBalance: 9,
+        email: newEmail(),
+      }),
+    );
+    expect(await ok(customer.get("/account"))).toEqual({
+      ...customer.session.user,
+      name: "Muestra Ñúñez 🔥",
+    });
+  });
+});
+
+describe("sessions", () => {
+  test("an access token lasts 15 minutes", async () => {
+    const { session } = await newCustomer();
+    wait(14 * MINUTE);
+    expect(await statusWith(session)).toBe(200);
+    wait(MINUTE);
+    expect(await statusWith(session)).toBe(401);
+    expect(await statusWith(await ok(refresh(session)))).toBe(200);
+  });
+
+  test("a refresh token rotates, with a short grace for a lost reply", async () => {
+    const { session } = await newCustomer();
+    const lost = await ok(refresh(session));
+    expect(lost.refreshToken).not.toBe(session.refreshToken);
+    wait(MINUTE);
+    const received = await ok(refresh(session));
+    wait(MINUTE);
+    expect((await refresh(session)).status).toBe(401);
+    expect(await statusWith(await ok(refresh(received)))).toBe(200);
+  });
+
+  test("simultaneous refreshes all get working tokens", async () => {
+    const { session } = await newCustomer();
+    const renewed = await Promise.all(Array.from({ length: 4 }, () => ok(refresh(session))));
+    expect(await Promise.all(renewed.map(statusWith))).toEqual([200, 200, 200, 200]);
+  });
+
+  test("neither kind of token serves as the other", async () => {
+    const { session } = await newCustomer();
+    expect(await statusWith({ accessToken: session.refreshToken })).toBe(401);
+    expect((await refresh({ refreshToken: session.accessToken })).status).toBe(401);
+  });
+
+  test("signing out ends that session and its socket, and no other", async () => {
+    const { session, email } = await newCustomer();
+    const other = await ok(logIn(email));
+    const socket = await openSocket(backend.url, { session });
+    const renewed = await ok(refresh(session));
+    await ok(anonymous.post("/auth/logout", { refreshToken: renewed.refreshToken }));
+    await socket.ended;
+    expect(await Promise.all([session, renewed, other].map(statusWith))).toEqual([401, 401, 200]);
+    expect((await refresh(session)).status).toBe(401);
+  });
+
+  test("no password, token or reset code is stored as it is", async () => {
+    const { session, email } = await newCustomer();
+    const { code } = await ok(backoffice.post("/backoffice/reset-codes", { email }));
+    const stored = JSON.stringify(
+      await Promise.all([users, tokens, resetCodes].map((t) => ctx.db.sql.select().from(t))),
+    );
+    expect(stored).toContain(email);
+    for (const secret of [PASSWORD, session.accessToken, session.refreshToken, code])
+      expect(stored).not.toContain(secret);
+  });
+
+  test("the sweep removes what has expired and leaves the rest", async () => {
+    const { session, email, id } = await newCustomer();
+    await ok(backoffice.post("/backoffice/reset-codes", { email }));
+    wait(DAY);
+    await backend.catchUp();
+    const left = await ctx.db.sql.select().from(tokens);
+    expect(left.filter(({ userId }) => userId === id).map(({ kind }) => kind)).toEqual(["refresh"]);
+    expect(await ctx.db.sql.$count(resetCodes)).toBe(0);
+    expect((await refresh(session)).status).toBe(200);
+  });
+});
+
+describe("changing the password", () => {
+  const change = (customer, currentPassword) =>
+    customer.post("/account/password", { currentPassword, newPassword: NEW_PASSWORD });
+
+  test("a wrong current password is a problem with that field", async () => {
+    const customer = await newCustomer();
+    expect(await refusalOf(change(customer, "not it"))).toMatchObject({
+      status: 400,
+      field: "currentPassword",
+    });
+    expect((await logIn(customer.email)).status).toBe(200);
+  });
+
+  test("it keeps this session, and ends the others and any reset code", async () => {
+    const customer = await newCustomer();
+    const { email } = customer;
+    const other = await ok(logIn(email));
+    const [own, others] = await Promise.all(
+      [customer.session, other].map((session) => openSocket(backend.url, { session })),
+    );
+    const { code } = await ok(backoffice.post("/backoffice/reset-codes", { email }));
+
+    await ok(change(customer, PASSWORD));
+    await others.ended;
+    expect(own.socket.connected).toBe(true);
+    expect([await statusWith(customer.session), await statusWith(other)]).toEqual([200, 401]);
+    expect([(await logIn(email)).status, (await logIn(email, NEW_PASSWORD)).status]).toEqual([401, 200]);
+    expect(
+      (await anonymous.post("/auth/reset-password", { email, code, newPassword: PASSWORD })).status,
+    ).toBe(400);
+  });
+});
+
+describe("resetting the password", () => {
+  const reset = (email, code) =>
+    anonymous.post("/auth/reset-password", { email, code, newPassword: NEW_PASSWORD });
+  const issue = async (email) => (await ok(backoffice.post("/backoffice/reset-codes", { email }))).code;
+  const otherThan = (code) => (code === "00000000" ? "00000001" : "00000000");
+
+  async function forgot(email, language = "en") {
+    const { status, body } = await anonymous.post(
+      "/auth/forgot-password",
+      { email },
+      { "accept-language": language },
+    );
+    await ctx.background.idle();
+    return { status, body, mail: backend.mails.findLast(({ to }) => to === email) };
+  }
+
+  test("a mailed code sets the password, ends every session and signs in", async () => {
+    const { email, session, id } = await newCustomer();
+    const socket = await openSocket(backend.url, { session });
+    const [code] = /\d{8}/.exec((await forgot(email)).mail.text);
+    const signedIn = await ok(reset(email, ` ${code.slice(0, 4)} ${code.slice(4)} `));
+    await socket.ended;
+    expect(signedIn.user.id).toBe(id);
+    expect([await statusWith(signedIn), await statusWith(session)]).toEqual([200, 401]);
+    expect([(await logIn(email)).status, (await logIn(email, NEW_PASSWORD)).status]).toEqual([401, 200]);
+  });
+
+  test("the mail is in the language of the request", async () => {
+    const { email } = await newCustomer();
+    expect((await forgot(email, "es-MX")).mail.subject).toBe(
+      "Gas de Muestra: tu código para restablecer la contraseña",
+    );
+    expect((await forgot(email, "en-US")).mail.subject).toBe("Gas de Muestra: your password reset code");
+  });
+
+  test("no answer tells whether an e-mail has an account", async () => {
+    const { email } = await newCustomer();
+    const unknown = newEmail();
+    expect(await forgot(unknown)).toEqual({ ...(await forgot(email)), mail: undefined });
+    const wrong = otherThan(await issue(email));
+    expect(await refusalOf(reset(unknown, wrong))).toEqual(await refusalOf(reset(email, wrong)));
+  });
+
+  test("a code works once, also when it is sent several times at once", async () => {
+    const { email } = await newCustomer();
+    const code = await issue(email);
+    const answers = await Promise.all([1, 2, 3].map(() => reset(email, code)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+  });
+
+  test.each([
+    [4, 200],
+    [5, 400],
+  ])("after %i simultaneous wrong guesses the right code gets %i", async (guesses, status) => {
+    const { email } = await newCustomer();
+    const code = await issue(email);
+    await Promise.all(Array.from({ length: guesses }, () => refusalOf(reset(email, otherThan(code)))));
+    expect((await reset(email, code)).status).toBe(status);
+  });
+
+  test("a code serves one account, until a newer one or for 30 minutes", async () => {
+    const [one, other] = [await newCustomer(), await newCustomer()];
+    const replaced = await issue(one.email);
+    const [code, othersCode] = [await issue(one.email), await issue(other.email)];
+    expect(await refusalOf(reset(one.email, replaced))).toMatchObject({ field: "code" });
+    expect(await refusalOf(reset(other.email, code))).toMatchObject({ field: "code" });
+    wait(29 * MINUTE);
+    await ok(reset(other.email, othersCode));
+    wait(MINUTE);
+    expect(await refusalOf(reset(one.email, code))).toMatchObject({ field: "code" });
+  });
+
+  test("the back office is told of an unknown e-mail", async () => {
+    const refusal = await refusalOf(backoffice.post("/backoffice/reset-codes", { email: newEmail() }));
+    expect(refusal).toMatchObject({ status: 404, field: "email" });
+  });
+});
+
+describe("agents", () => {
+  const listed = async () => (await ok(backoffice.get("/backoffice/agents"))).items.map(({ id }) => id);
+
+  test("removing an agent ends their sessions and sockets and frees the e-mail", async () => {
+    const agent = await backend.addAgent();
+    const socket = await openSocket(backend.url, agent);
+    expect(await listed()).toEqual([agent.id]);
+
+    await ok(backoffice.delete(`/backoffice/agents/${agent.id}`));
+    await socket.ended;
+    expect([await statusWith(agent.session), (await logIn(agent.email)).status]).toEqual([401, 401]);
+    expect(await listed()).toEqual([]);
+    expect((await backend.addAgent(agent.email)).id).not.toBe(agent.id);
+  });
+
+  test("a customer cannot be removed as an agent", async () => {
+    const customer = await newCustomer();
+    expect((await backoffice.delete(`/backoffice/agents/${customer.id}`)).status).toBe(404);
+    expect(await statusWith(customer.session)).toBe(200);
+  });
+});
