@@ -9,7 +9,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { formatTime } from "@/lib/dates";
-import { litersText, totalText, windowText } from "@/lib/orders/wording";
+import { dotted, litersText, totalText, windowText } from "@/lib/orders/wording";
 
 import { ProgressDots } from "./ProgressDots";
 import { statusLooks } from "./statusLooks";
@@ -19,7 +19,7 @@ export function OpenOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const { icon, tone } = statusLooks[order.status];
-  const window = windowText(t, order);
+  const when = windowText(t, order);
 
   return (
     <Card testID="open-order" onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}>
@@ -28,15 +28,12 @@ export function OpenOrderCard({ order }: { order: Order }) {
         <View style={layout.fill}>
           <View style={layout.spread}>
             <Text variant="strong" style={layout.shrink}>
-              {t(`status.${order.status}`)} · {litersText(t, order)}
+              {dotted(t(`status.${order.status}`), litersText(t, order))}
             </Text>
             <Text variant="strong">{totalText(order)}</Text>
           </View>
-          {window && <Text variant="detail">{window}</Text>}
-          <Text variant="detail">
-            {t("number", { number: order.number })}
-            {order.address && ` · ${order.address.label}`}
-          </Text>
+          {when && <Text variant="detail">{when}</Text>}
+          <Text variant="detail">{dotted(t("number", { number: order.number }), order.address?.label)}</Text>
         </View>
         <Icon name="chevron-right" tone="secondary" />
       </View>

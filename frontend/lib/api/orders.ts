@@ -6,7 +6,7 @@ import { api } from "./client";
 const ordersPageSchema = listOf(orderSchema);
 const orderUrl = (orderId: string) => `/orders/${encodeURIComponent(orderId)}`;
 
-export const fetchOrders = (cursor?: string) => api.get("/orders", ordersPageSchema, { params: { cursor } });
+export const fetchOrders = (cursor: string) => api.get("/orders", ordersPageSchema, { params: { cursor } });
 
 export const fetchOrder = (orderId: string) => api.get(orderUrl(orderId), orderSchema);
 

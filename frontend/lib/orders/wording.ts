@@ -18,3 +18,10 @@ export function windowText(t: Translate, { scheduledDate, windowStart: start, wi
   const day = formatLongDate(scheduledDate);
   return t("window", { day: day.charAt(0).toUpperCase() + day.slice(1), start, end });
 }
+
+/** "Order #12 · Casa". Absent parts are left out. */
+export const dotted = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(" · ");
+
+/** "+98" or "−200" */
+export const signedCount = (count: number) =>
+  count < 0 ? `−${formatCount(-count)}` : `${count > 0 ? "+" : ""}${formatCount(count)}`;
