@@ -57,8 +57,12 @@ export function launch(args, { env = {}, command = FROM_SOURCE, input = "", cwd 
   return { child, output, finished, printed, stop };
 }
 
-/** Runs a command to its end, and answers `{code, stdout, stderr}`. */
-export const runCommand = (args, options?) => launch(args, options).finished;
+/** Runs a command to its end, and answers `{code, stdout, stderr}`. One that hangs is not left behind. */
+export function runCommand(args, options?) {
+  const command = launch(args, options);
+  const limit = setTimeout(() => command.stop("SIGKILL"), 55_000);
+  return command.finished.finally(() => clearTimeout(limit));
+}
 
 /** Starts `demo` or `serve` on a free port, and answers once it has printed its address. */
 export async function launchServer(mode, options?) {

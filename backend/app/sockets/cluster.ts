@@ -1,4 +1,5 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { PoolClient } from "pg";
 import type { Logger } from "pino";
 import { createPool } from "../db/postgres";
@@ -14,7 +15,13 @@ export function joinInstances(io: LiveServer, databaseUrl: string, log: Logger):
 
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, "live event not passed on") }));
   return async () => {
-    await io.of("/").adapter.close();
+    const { adapter } = io.of("/");
+    await adapter.close();
+    // A listening connection that is still being opened escapes a close, and the pool would wait for it forever.
+    while (pool.totalCount > pool.idleCount) {
+      await sleep(20);
+      await adapter.close();
+    }
     await pool.end();
   };
 }
