@@ -5,7 +5,7 @@ import type { Tx } from "../../db/database";
 import { notifications } from "../../db/schema/notifications";
 import { presentNotification } from "../notifications";
 
-/** Tells many customers that an address became covered, with one statement and one live message. */
+/** Tells many customers that an address became covered, with one statement. */
 export async function announceCovered(
   ctx: Context,
   tx: Tx,
@@ -23,9 +23,8 @@ export async function announceCovered(
     insert into ${notifications} (id, user_id, address_id, kind, created_at)
     select id, "userId", "addressId", ${shared.kind}, ${shared.createdAt.toISOString()}
     from json_to_recordset(${JSON.stringify(rows)}::text::json) as covered(id uuid, "userId" uuid, "addressId" uuid)`);
-  const batch = rows.map((row) => ({
-    userId: row.userId,
-    notification: presentNotification({ ...row, ...shared }),
-  }));
-  tx.afterCommit(() => ctx.live.notifyEach(batch));
+  tx.afterCommit(() => {
+    for (const row of rows)
+      ctx.live.toUser(row.userId, "notification:new", presentNotification({ ...row, ...shared }));
+  });
 }

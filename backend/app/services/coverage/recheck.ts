@@ -10,8 +10,9 @@ import { announceCovered } from "./announce";
 import { currentMap, heldMap } from "./zone-map";
 
 const BATCH = 500;
+const BATCHES_AT_ONCE = 3;
 
-type SavedPin = Pick<AddressRow, "id" | "userId" | "lat" | "lng" | "zoneId">;
+type SavedPin = Pick<AddressRow, "id" | "seq" | "userId" | "lat" | "lng" | "zoneId">;
 
 const selectPins = statement((db) => {
   const { id, seq, userId, lat, lng, zoneId } = addresses;
@@ -42,14 +43,12 @@ async function recheckIfDue(ctx: Context): Promise<number> {
     .where(lt(zones.checkedRevision, zones.revision));
   if (changed.length === 0) return 0;
 
-  const locate = await currentMap(ctx);
-  for (let afterSeq: number | undefined = 0; afterSeq !== undefined; await letOthersRun()) {
-    if (ctx.stopping.aborted) throw new Refusal("unavailable");
-    const batch = await selectPins(ctx.db, { afterSeq });
-    const misplaced = batch.filter((pin) => locate(pin) !== pin.zoneId);
-    if (misplaced.length > 0) await ctx.db.transaction((tx) => placeAgain(ctx, tx, misplaced));
-    afterSeq = batch[BATCH - 1]?.seq;
-  }
+  const batches = misplacedPins(ctx);
+  const work = async () => {
+    for await (const pins of batches) await ctx.db.transaction((tx) => placeAgain(ctx, tx, pins));
+  };
+  // The embedded database is one session, where more batches at once would only make orders wait longer.
+  await Promise.all(Array.from({ length: ctx.db.url ? BATCHES_AT_ONCE : 1 }, work));
 
   for (const { id, revision } of changed) {
     await ctx.db.sql
@@ -58,6 +57,19 @@ async function recheckIfDue(ctx: Context): Promise<number> {
       .where(and(eq(zones.id, id), lt(zones.checkedRevision, revision)));
   }
   return changed.length;
+}
+
+async function* misplacedPins(ctx: Context): AsyncGenerator<SavedPin[]> {
+  const locate = await currentMap(ctx);
+  let afterSeq: number | undefined = 0;
+  while (afterSeq !== undefined) {
+    if (ctx.stopping.aborted) throw new Refusal("unavailable");
+    const batch: SavedPin[] = await selectPins(ctx.db, { afterSeq });
+    const misplaced = batch.filter((pin) => locate(pin) !== pin.zoneId);
+    if (misplaced.length > 0) yield misplaced;
+    afterSeq = batch[BATCH - 1]?.seq;
+    await letOthersRun();
+  }
 }
 
 async function placeAgain(ctx: Context, tx: Tx, pins: SavedPin[]): Promise<void> {
@@ -90,9 +102,6 @@ async function placeAgain(ctx: Context, tx: Tx, pins: SavedPin[]): Promise<void>
     });
 
   tx.afterCommit(() => ctx.live.toUsers([...new Set(moved.map(({ userId }) => userId))], "account:changed"));
-  await announceCovered(
-    ctx,
-    tx,
-    moved.filter(({ becameCovered }) => becameCovered),
-  );
+  const covered = moved.filter(({ becameCovered }) => becameCovered);
+  await announceCovered(ctx, tx, covered);
 }
