@@ -1,5 +1,4 @@
 import type { ServerEvents } from "@gas-delivery/domain/schemas/live";
-import type { AppNotification } from "@gas-delivery/domain/schemas/notification";
 import type { Logger } from "pino";
 import type { Database } from "./db/database";
 import type { MailGateway } from "./gateways/mail/gateway";
@@ -21,21 +20,14 @@ export interface Gateways {
   mail: MailGateway | null;
 }
 
-type Announcement = {
+export type Announcement = {
   [Event in keyof ServerEvents]: [Event, ...Parameters<ServerEvents[Event]>];
 }[keyof ServerEvents];
-
-export interface AddressedNotification {
-  userId: string;
-  notification: AppNotification;
-}
 
 /** Reaches the sockets of every instance. Call it after the commit. */
 export interface Live {
   toUser(userId: string, ...event: Announcement): void;
   toUsers(userIds: string[], ...event: Announcement): void;
-  /** A different notification for each of many users, as one message between instances. */
-  notifyEach(batch: AddressedNotification[]): void;
   toAgents(...event: Announcement): void;
   disconnectUser(userId: string, exceptSessionId?: string): void;
   disconnectSession(sessionId: string): void;

@@ -1,6 +1,6 @@
 import { setMaxListeners } from "node:events";
 import type { Logger } from "pino";
-import type { Clock, Context, Gateways } from "./context";
+import type { Clock, Context, Gateways, Live } from "./context";
 import type { Database } from "./db/database";
 import { claimForMode } from "./db/mode";
 import { buildApp } from "./http/app";
@@ -14,7 +14,7 @@ import { adoptExpiryRule } from "./services/points/expiry";
 import type { Settings } from "./settings";
 import { joinInstances } from "./sockets/cluster";
 import { acceptConnections } from "./sockets/connections";
-import { createLiveServer, liveOver } from "./sockets/live";
+import { createLiveServer, liveOver, type LiveServer } from "./sockets/live";
 
 export interface ServerParts {
   settings: Settings;
@@ -40,22 +40,33 @@ export interface RunningServer {
 }
 
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const { db, log } = parts;
+  const io = createLiveServer();
+  const instances = db.url ? joinInstances(io, db.url, log) : null;
+  const letGo = async () => {
+    await instances?.leave();
+    await db.close();
+  };
   try {
-    return await start(parts);
+    const server = await start(parts, io, liveOver(io, instances?.relay));
+    return { ...server, stop: () => server.stop().then(letGo) };
   } catch (error) {
-    await parts.db.close();
+    await letGo();
     throw error;
   }
 }
 
-async function start({ extraRouters = [], beforeListening, ...parts }: ServerParts): Promise<RunningServer> {
+async function start(
+  { extraRouters = [], beforeListening, ...parts }: ServerParts,
+  io: LiveServer,
+  live: Live,
+): Promise<RunningServer> {
   const { db, log, settings } = parts;
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
-  const io = createLiveServer();
   const ctx: Context = {
     ...parts,
-    live: liveOver(io),
+    live,
     background: createBackground(log),
     stopping: stopping.signal,
   };
@@ -66,21 +77,15 @@ async function start({ extraRouters = [], beforeListening, ...parts }: ServerPar
   const app = await buildApp(ctx, extraRouters);
   // An open websocket would keep the HTTP server from closing.
   app.addHook("preClose", async () => void io.engine.close());
-  const leaveInstances = db.url ? joinInstances(io, db.url, log) : null;
   acceptConnections(io, ctx);
   io.attach(app.server);
-  const drain = await listen(app, settings).catch(async (error: unknown) => {
-    await leaveInstances?.();
-    throw error;
-  });
+  const drain = await listen(app, settings);
   const runner = runJobs(ctx, jobs);
 
   const stop = async () => {
     stopping.abort();
     await Promise.all([drain(), runner.stopped()]);
     await ctx.background.idle();
-    await leaveInstances?.();
-    await db.close();
   };
   return { url: ownUrl(app.server), app, ctx, catchUp: runner.catchUp, stop };
 }

@@ -3,10 +3,18 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { PoolClient } from "pg";
 import type { Logger } from "pino";
 import { createPool } from "../db/postgres";
-import type { LiveServer } from "./live";
+import type { Delivery, LiveServer } from "./live";
 
-/** Carries events between the instances that share a database. Answers with the way to stop. */
-export function joinInstances(io: LiveServer, databaseUrl: string, log: Logger): () => Promise<void> {
+/** Events travel in batches: a NOTIFY for each would double the queries of a busy instance. */
+const GATHER_MS = 20;
+
+export interface Instances {
+  relay(delivery: Delivery): void;
+  leave(): Promise<void>;
+}
+
+/** Carries events between the instances that share a database. */
+export function joinInstances(io: LiveServer, databaseUrl: string, log: Logger): Instances {
   const pool = createPool(databaseUrl, 4);
   // The adapter replaces a listening connection that died, but never hands the dead one back.
   const lent = new Set<PoolClient>();
@@ -14,14 +22,19 @@ export function joinInstances(io: LiveServer, databaseUrl: string, log: Logger):
   pool.on("connect", (client) => client.on("end", () => lent.has(client) && client.release(true)));
 
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, "live event not passed on") }));
-  return async () => {
-    const { adapter } = io.of("/");
-    await adapter.close();
-    // A listening connection that is still being opened escapes a close, and the pool would wait for it forever.
-    while (pool.totalCount > pool.idleCount) {
-      await sleep(20);
-      await adapter.close();
-    }
-    await pool.end();
+
+  const gathered: Delivery[] = [];
+  const send = () => gathered.length > 0 && io.serverSideEmit("deliveries", gathered.splice(0));
+  return {
+    relay(delivery) {
+      if (gathered.push(delivery) === 1) setTimeout(send, GATHER_MS);
+    },
+    async leave() {
+      send();
+      // One connection is the listener; any other is still sending.
+      while (pool.waitingCount > 0 || lent.size > 1) await sleep(GATHER_MS);
+      await io.of("/").adapter.close();
+      await pool.end();
+    },
   };
 }

@@ -1,11 +1,11 @@
 import type { ClientEvents, ServerEvents } from "@gas-delivery/domain/schemas/live";
-import { PostgresAdapter } from "@socket.io/postgres-adapter";
 import { Server, type Socket } from "socket.io";
-import type { AddressedNotification, Live } from "../context";
+import type { Announcement, Live } from "../context";
 import type { Caller } from "../services/accounts/sessions";
 
 type Session = { caller: Caller };
-type InstanceEvents = { notifications: (batch: AddressedNotification[]) => void };
+export type Delivery = { rooms: string[]; event: Announcement };
+type InstanceEvents = { deliveries: (batch: Delivery[]) => void };
 export type LiveServer = Server<ClientEvents, ServerEvents, InstanceEvents, Session>;
 export type LiveSocket = Socket<ClientEvents, ServerEvents, InstanceEvents, Session>;
 
@@ -20,25 +20,23 @@ export const rooms = {
 export const createLiveServer = (): LiveServer =>
   new Server({ serveClient: false, maxHttpBufferSize: MAX_PACKET_BYTES });
 
-export function liveOver(io: LiveServer): Live {
-  const announce = (to: string | string[], [event, ...args]: Parameters<Live["toAgents"]>) =>
-    void io.to(to).emit(event, ...args);
-  const notifyHere = (batch: AddressedNotification[]) => {
-    for (const { userId, notification } of batch) {
-      const room = rooms.user(userId);
-      if (io.sockets.adapter.rooms.has(room)) io.local.to(room).emit("notification:new", notification);
-    }
-  };
-  io.on("notifications", notifyHere);
-  return {
-    toUser: (userId, ...event) => announce(rooms.user(userId), event),
+/** `relay` passes a delivery on to the other instances, if there are any. */
+export function liveOver(io: LiveServer, relay?: (delivery: Delivery) => void): Live {
+  const deliverHere = ({ rooms: addressed, event: [name, ...args] }: Delivery) => {
+    const present = addressed.filter((room) => io.sockets.adapter.rooms.has(room));
     // An empty list of rooms would mean everyone.
-    toUsers: (userIds, ...event) => userIds.length > 0 && announce(userIds.map(rooms.user), event),
-    notifyEach(batch) {
-      notifyHere(batch);
-      if (io.sockets.adapter instanceof PostgresAdapter) io.serverSideEmit("notifications", batch);
-    },
-    toAgents: (...event) => announce(rooms.agents, event),
+    if (present.length > 0) io.local.to(present).emit(name, ...args);
+  };
+  io.on("deliveries", (batch) => batch.forEach(deliverHere));
+
+  const announce = (delivery: Delivery) => {
+    deliverHere(delivery);
+    relay?.(delivery);
+  };
+  return {
+    toUser: (userId, ...event) => announce({ rooms: [rooms.user(userId)], event }),
+    toUsers: (userIds, ...event) => announce({ rooms: userIds.map(rooms.user), event }),
+    toAgents: (...event) => announce({ rooms: [rooms.agents], event }),
     disconnectUser: (userId, exceptSessionId) =>
       io
         .in(rooms.user(userId))
