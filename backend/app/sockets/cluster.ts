@@ -33,7 +33,13 @@ export function joinInstances(io: LiveServer, databaseUrl: string, log: Logger):
       send();
       // One connection is the listener; any other is still sending.
       while (pool.waitingCount > 0 || lent.size > 1) await sleep(GATHER_MS);
-      await io.of("/").adapter.close();
+      const { adapter } = io.of("/");
+      await adapter.close();
+      // A listener that is still connecting escapes a close, and the pool would wait for it forever.
+      while (pool.totalCount > pool.idleCount) {
+        await sleep(GATHER_MS);
+        await adapter.close();
+      }
       await pool.end();
     },
   };
