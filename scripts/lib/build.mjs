@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { ensureInstalled } from "./install.mjs";
-import { root, runExpo, runTool, step } from "./run.mjs";
+import { root, run, runExpo, step } from "./run.mjs";
 
 const GENERATED = /^(\..*|node_modules|dist|android|ios|expo-env\.d\.ts)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|svg)$/;
@@ -59,18 +59,14 @@ async function exportWeb(output) {
   await writeCompressedTwins(output);
 }
 
-export async function ensureServerBuilt() {
+export async function ensureBuilt() {
   await ensureInstalled();
   await buildIfChanged({
     name: "server",
     title: "Building the server",
-    sources: ["backend", "tsdown.config.ts"],
-    build: () => runTool("tsdown", "tsdown", []),
+    sources: ["backend", "scripts/bundle-server.mjs"],
+    build: () => run(process.execPath, ["scripts/bundle-server.mjs"]),
   });
-}
-
-export async function ensureBuilt() {
-  await ensureServerBuilt();
   await buildIfChanged({
     name: "web",
     title: "Building the web app (a minute or two the first time)",

@@ -1,6 +1,7 @@
-import { defineConfig } from "tsdown";
+import { build } from "tsdown";
 
-export default defineConfig({
+await build({
+  config: false,
   entry: "backend/app/cli/main.ts",
   outDir: "dist/server",
   platform: "node",
