@@ -24,6 +24,8 @@ test("the profile and the language are changed from the Account tab", async ({ p
   await button(page, "Save").click();
   await expect(page.getByText("Type a 10-digit mobile number.")).toBeVisible();
   await expectAccessible(page);
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
   await field(page, "Mobile number").fill("044 442 123 4567");
   await button(page, "Save").click();
   await expect(row(page, "442 123 4567")).toBeVisible();

@@ -13,7 +13,7 @@ import { useHome } from "@/hooks/useHome";
 import { useLanguage } from "@/hooks/useLanguage";
 import { signOut } from "@/hooks/useSession";
 import { chooseLanguage, languageNames } from "@/lib/i18n";
-import { openLink } from "@/lib/openLink";
+import { linkProps } from "@/lib/linkProps";
 import { askToConfirm } from "@/lib/stores/dialog";
 
 const languages = LANGUAGES.map((value) => ({ value, label: languageNames[value] }));
@@ -83,9 +83,8 @@ export function AccountScreen() {
           <ListRow
             icon="shield-check-outline"
             title={t("shell:welcome.privacy")}
-            role="link"
             trailingIcon="open-in-new"
-            onPress={() => openLink(privacyNoticeUrl)}
+            {...linkProps(privacyNoticeUrl)}
           />
         ) : null}
       </Group>

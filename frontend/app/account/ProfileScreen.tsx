@@ -8,22 +8,22 @@ import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useHome } from "@/hooks/useHome";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSaveProfile } from "@/hooks/useSaveProfile";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { showToast } from "@/lib/stores/toast";
 
-import type { ScreenProps } from "../navigation/routes";
-
-export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
+export function ProfileScreen() {
   const { t } = useTranslation(["account", "ui"]);
   const user = useHome().data?.user;
   const save = useSaveProfile();
   const form = useSchemaForm(profileInput, { name: user?.name ?? "", phone: formatPhone(user?.phone ?? "") });
+  const leave = useLeaveGuard(form.formState.isDirty);
 
   const submit = form.submit(async (profile) => {
     await save.mutateAsync(profile);
     showToast({ message: t("profile.saved"), tone: "good" });
-    navigation.goBack();
+    leave();
   });
 
   return (
