@@ -42,7 +42,7 @@ export const paymentEventsRouter: Router = (app, ctx) => {
   app.post(
     EVENTS_PATH,
     {
-      config: { access: "public" },
+      config: { access: "public", rateLimit: false },
       schema: { summary: "A signed event from the payment gateway", body: eventBody, response: noContent },
     },
     async ({ body }, reply) => {
