@@ -12,19 +12,17 @@ export async function announceCovered(
   covered: { id: string; userId: string }[],
 ): Promise<void> {
   if (covered.length === 0) return;
-  const shared = {
-    kind: "address_covered",
-    orderId: null,
-    orderNumber: null,
-    createdAt: ctx.clock.now(),
-  } as const;
+  const kind = "address_covered";
+  const createdAt = ctx.clock.now();
   const rows = covered.map(({ id, userId }) => ({ id: randomUUID(), userId, addressId: id }));
   await tx.sql.execute(sql`
     insert into ${notifications} (id, user_id, address_id, kind, created_at)
-    select id, "userId", "addressId", ${shared.kind}, ${shared.createdAt.toISOString()}
+    select id, "userId", "addressId", ${kind}, ${createdAt.toISOString()}
     from json_to_recordset(${JSON.stringify(rows)}::text::json) as covered(id uuid, "userId" uuid, "addressId" uuid)`);
   tx.afterCommit(() => {
-    for (const row of rows)
-      ctx.live.toUser(row.userId, "notification:new", presentNotification({ ...row, ...shared }));
+    for (const { id, userId, addressId } of rows) {
+      const row = { id, userId, addressId, kind, createdAt, orderId: null, orderNumber: null } as const;
+      ctx.live.toUser(userId, "notification:new", presentNotification(row));
+    }
   });
 }
