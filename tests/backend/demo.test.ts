@@ -65,6 +65,16 @@ test("the command line finds the demo through its folder", async () => {
   expect({ code, stdout }).toEqual({ code: 0, stdout: expect.stringMatching(/^(ok +\w+\n){4}$/) });
 });
 
+test("a data folder that cannot be made is named", async () => {
+  const { code, stderr } = await runCommand(["demo"], {
+    env: { DATA_DIR: join(folder, "secrets.json", "data") },
+  });
+  expect({ code, stderr }).toEqual({
+    code: 2,
+    stderr: expect.stringMatching(/^DATA_DIR cannot be used: ENOTDIR/),
+  });
+});
+
 test("a second process is refused the folder, even while the first is suspended", async () => {
   demo.child.kill("SIGSTOP");
   const { code, stderr } = await runCommand(["demo"], { env: { DATA_DIR: folder } });
