@@ -23,7 +23,9 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
   const { orderId, justPlaced = false } = route.params;
   const query = useOrder(orderId);
   const number = query.data?.number;
-  const awaitsPayment = query.data?.status === "pending_payment";
+  const status = query.data?.status;
+  const awaitsPayment = status === "pending_payment";
+  const celebrates = justPlaced && (status === "confirmed" || status === "scheduled");
 
   useLayoutEffect(() => {
     if (number !== undefined) navigation.setOptions({ title: t("number", { number }) });
@@ -36,6 +38,8 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
 
   function mainAction(order: Order) {
     if (order.paymentExpiresAt) return <ResumePayment order={order} expiresAt={order.paymentExpiresAt} />;
+    // Without it, the only button under the good news would be the one that cancels.
+    if (celebrates) return <Button label={t("actions.done")} onPress={() => navigation.goBack()} />;
     if (isOpen(order.status)) return undefined;
     const reorder = () => navigation.navigate("NewOrder", { reorderId: order.id });
     return <Button icon="repeat" label={t("actions.reorder")} onPress={reorder} needsConnection />;
@@ -65,7 +69,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
     >
       <LastUpdated query={query} />
       <QueryBoundary query={query} placeholder={<Skeleton height={CARD_HEIGHT} />}>
-        {(order) => <OrderDetails order={order} justPlaced={justPlaced} />}
+        {(order) => <OrderDetails order={order} celebrates={celebrates} />}
       </QueryBoundary>
     </Screen>
   );

@@ -15,9 +15,7 @@ export function BillSection({ order }: { order: Order }) {
   const delivered = deliveredBill(order);
   const price = formatPesos(order.pricePerLiter);
   const repriced = order.pricePerLiter !== order.quotedPricePerLiter;
-  // A scheduled order is priced for the last time as the truck leaves.
-  const mayChange =
-    order.scheduledDate !== null && ["pending_payment", "scheduled", "confirmed"].includes(order.status);
+  const mayChange = order.scheduledDate !== null && ["pending_payment", "scheduled"].includes(order.status);
   const openTotal = mayChange ? t("bill.estimate") : t("bill.total");
   const liters = (bill: Bill) => t("liters", { liters: formatCount(bill.liters) });
 

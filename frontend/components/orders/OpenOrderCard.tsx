@@ -26,24 +26,24 @@ export function OpenOrderCard({ order }: { order: Order }) {
       <View style={layout.row}>
         <IconBadge name={icon} tone={tone === "info" ? "brand" : tone} />
         <View style={layout.fill}>
-          <View style={layout.spread}>
-            <Text variant="strong" style={layout.shrink}>
-              {dotted(t(`status.${order.status}`), litersText(t, order))}
-            </Text>
-            <Text variant="strong">{totalText(order)}</Text>
-          </View>
+          <Text variant="strong">{dotted(t(`status.${order.status}`), litersText(t, order))}</Text>
           {when && <Text variant="detail">{when}</Text>}
           <Text variant="detail">{dotted(t("number", { number: order.number }), order.address?.label)}</Text>
         </View>
         <Icon name="chevron-right" tone="secondary" />
       </View>
-      {order.paymentExpiresAt ? (
-        <Text variant="label" tone="warning">
-          {t("payBy", { time: formatTime(order.paymentExpiresAt) })}
-        </Text>
-      ) : (
-        <ProgressDots order={order} />
-      )}
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          {order.paymentExpiresAt ? (
+            <Text variant="label" tone="warning">
+              {t("payBy", { time: formatTime(order.paymentExpiresAt) })}
+            </Text>
+          ) : (
+            <ProgressDots order={order} />
+          )}
+        </View>
+        <Text variant="strong">{totalText(order)}</Text>
+      </View>
     </Card>
   );
 }

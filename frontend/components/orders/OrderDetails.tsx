@@ -15,7 +15,7 @@ import { PaymentSection } from "./PaymentSection";
 import { PointsSection } from "./PointsSection";
 import { StatusCard } from "./StatusCard";
 
-export function OrderDetails({ order, justPlaced }: { order: Order; justPlaced: boolean }) {
+export function OrderDetails({ order, celebrates }: { order: Order; celebrates: boolean }) {
   const { t } = useTranslation("orders");
   const online = useOnline();
   // This customer is still without gas and cannot fix it alone, so the way to reach us comes first.
@@ -31,7 +31,7 @@ export function OrderDetails({ order, justPlaced }: { order: Order; justPlaced: 
           message={t("payment.dueWhy")}
         />
       )}
-      <StatusCard order={order} justPlaced={justPlaced} />
+      <StatusCard order={order} celebrates={celebrates} />
       <CancelOrder order={order} />
       {leftWithoutGas && <OrderHelp order={order} withChannels />}
       <BillSection order={order} />

@@ -21,13 +21,18 @@ export function PointsSection({ order }: { order: Order }) {
       {pointsReturned > 0 && (
         <DetailRow label={t("points.returned")} value={signedCount(pointsReturned)} tone="good" />
       )}
+      {pointsReturned > 0 && status !== "cancelled" && <Text variant="detail">{t("points.unneeded")}</Text>}
       {status === "delivered" && (
-        <DetailRow strong label={t("points.earned")} value={signedCount(pointsEarned)} tone="good" />
+        <DetailRow
+          strong
+          label={t("points.earned")}
+          value={signedCount(pointsEarned)}
+          tone={pointsEarned > 0 ? "good" : undefined}
+        />
       )}
       {isOpen(status) && (
         <DetailRow label={t("points.toEarn")} value={signedCount(pointsEarnedOn(toCentavos(order.total)))} />
       )}
-      {pointsReturned > 0 && status !== "cancelled" && <Text variant="detail">{t("points.unneeded")}</Text>}
     </Section>
   );
 }

@@ -13,9 +13,8 @@ export function ResumePayment({ order, expiresAt }: { order: Order; expiresAt: s
   const { t } = useTranslation(["orders", "ordering"]);
   const { pay, isPaying, isBlocked, problem } = useCardPayment();
   const minutes = useMinutesLeft(expiresAt);
-  const label = order.scheduledDate
-    ? t("actions.saveCard")
-    : t("actions.pay", { amount: formatPesos(order.total) });
+  // A scheduled order only saves the card, so its button names no amount.
+  const paysNow = order.scheduledDate === null && !isBlocked;
 
   return (
     <>
@@ -30,7 +29,9 @@ export function ResumePayment({ order, expiresAt }: { order: Order; expiresAt: s
       <Button
         variant="commit"
         icon="credit-card-outline"
-        label={isBlocked ? t("ordering:payment.continue") : label}
+        label={
+          paysNow ? t("actions.pay", { amount: formatPesos(order.total) }) : t("ordering:payment.continue")
+        }
         onPress={() => pay(order.id)}
         loading={isPaying}
         needsConnection

@@ -1,5 +1,6 @@
 import { formatCount } from "@gas-delivery/domain/money";
 import { isOpen, PAYMENT_MINUTES } from "@gas-delivery/domain/order-status";
+import { WINDOWS, windowTimes } from "@gas-delivery/domain/schedule";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
@@ -13,6 +14,7 @@ import { SuccessTick } from "@/components/ui/SuccessTick";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { space } from "@/constants/spacing";
+import { useHome } from "@/hooks/useHome";
 import { formatTime } from "@/lib/dates";
 import { dotted, litersText, totalText, windowText } from "@/lib/orders/wording";
 
@@ -20,16 +22,18 @@ import { statusLooks } from "./statusLooks";
 import { Timeline } from "./Timeline";
 
 /** Where the order stands, what that means, and how it got there. */
-export function StatusCard({ order, justPlaced }: { order: Order; justPlaced: boolean }) {
+export function StatusCard({ order, celebrates }: { order: Order; celebrates: boolean }) {
   const { t } = useTranslation("orders");
   const { icon, tone } = statusLooks[order.status];
-  const celebrates = justPlaced && (order.status === "confirmed" || order.status === "scheduled");
   const headline = celebrates ? t("placed") : t(`status.${order.status}`);
   const amounts = dotted(litersText(t, order), order.status !== "cancelled" && totalText(order));
   const when = windowText(t, order) ?? (isOpen(order.status) && order.status !== "en_route" && t("asap"));
   const align = celebrates ? "center" : undefined;
   // With no words of its own, dispatch's reason is only the cause's code.
   const reason = order.cancelReason !== order.cancelCause && order.cancelReason;
+  const zone = useHome().data?.addresses.find((address) => address.zone?.id === order.zoneId)?.zone;
+  const afterHours =
+    order.status === "confirmed" && order.scheduledDate === null && zone?.deliveringNow === false;
   useAnnouncement(headline);
 
   return (
@@ -51,6 +55,9 @@ export function StatusCard({ order, justPlaced }: { order: Order; justPlaced: bo
             {when}
           </Text>
         )}
+        {afterHours && (
+          <Text align={align}>{t("news.afterHours", { time: windowTimes(WINDOWS[0]).start })}</Text>
+        )}
         <Text align={align}>{newsOf(t, order)}</Text>
         {reason && <Text variant="strong">{t("reason", { reason })}</Text>}
       </View>
@@ -63,7 +70,7 @@ export function StatusCard({ order, justPlaced }: { order: Order; justPlaced: bo
 function newsOf(t: TFunction<"orders">, order: Order): string {
   switch (order.status) {
     case "pending_payment":
-      return t("payBy", { time: formatTime(order.paymentExpiresAt ?? order.createdAt) });
+      return t("news.pending_payment", { time: formatTime(order.paymentExpiresAt ?? order.createdAt) });
     case "cancelled":
       return t(`cancelCause.${order.cancelCause ?? "dispatch"}`, { minutes: PAYMENT_MINUTES });
     case "delivered": {

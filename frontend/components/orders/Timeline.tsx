@@ -18,7 +18,9 @@ export function Timeline({ order }: { order: Order }) {
     <View role="list" aria-label={t("timeline")}>
       {steps.map((step, index) => {
         const next = steps[index + 1];
-        const label = t(`status.${step.status}`);
+        // On an order that was paid since, "Awaiting payment" would read as a debt.
+        const waitIsOver = step.status === "pending_payment" && order.status !== step.status;
+        const label = waitIsOver ? t("received") : t(`status.${step.status}`);
         const when = step.at ? formatDateTime(step.at) : t("toCome");
         return (
           <View
@@ -29,7 +31,7 @@ export function Timeline({ order }: { order: Order }) {
             style={styles.step}
           >
             <View style={styles.rail}>
-              <Marker step={step} />
+              <Marker step={step} waiting={order.status === "pending_payment"} />
               {next && <View style={[styles.line, next.at ? styles.passed : null]} />}
             </View>
             <View style={[layout.fill, layout.spread, next && styles.apart]}>
@@ -49,10 +51,10 @@ export function Timeline({ order }: { order: Order }) {
   );
 }
 
-function Marker({ step }: { step: Step }) {
+function Marker({ step, waiting }: { step: Step; waiting: boolean }) {
   if (!step.at) return <View style={[styles.marker, styles.toCome]} />;
   const cancelled = step.status === "cancelled";
-  const icon = step.status === "pending_payment" ? "timer-sand" : "check";
+  const icon = waiting ? "timer-sand" : "check";
   return (
     <View style={[styles.marker, cancelled ? styles.stopped : styles.passed]}>
       <Icon name={cancelled ? "close" : icon} size="sm" tone="onFill" />

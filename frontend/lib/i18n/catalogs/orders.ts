@@ -11,7 +11,7 @@ export const en = {
     delivered: "Delivered",
     cancelled: "Cancelled",
   },
-  payBy: "Pay by {{time}} to keep this order.",
+  payBy: "Pay by {{time}}",
   list: {
     active: "Active",
     scheduled: "Scheduled",
@@ -25,6 +25,8 @@ export const en = {
   },
   placed: "Order placed",
   news: {
+    pending_payment: "Pay by {{time}} to keep this order.",
+    afterHours: "Deliveries start at {{time}}.",
     scheduled: "We'll confirm it on the day of delivery.",
     confirmed: "We'll let you know when the truck is on its way.",
     en_route: "Please keep the way to your tank clear.",
@@ -42,6 +44,7 @@ export const en = {
   },
   reason: "Reason: {{reason}}",
   timeline: "Progress",
+  received: "Order received",
   toCome: "To come",
   minutesLeft_one: "{{count}} minute left",
   minutesLeft_other: "{{count}} minutes left",
@@ -109,7 +112,7 @@ export const en = {
   help: "Need help?",
   actions: {
     pay: "Pay {{amount}}",
-    saveCard: "Save my card",
+    done: "Done",
     cancel: "Cancel order",
     reorder: "Order again",
     chat: "Chat about this order",
@@ -143,7 +146,7 @@ export const es: typeof en = {
     delivered: "Entregado",
     cancelled: "Cancelado",
   },
-  payBy: "Paga antes de las {{time}} para conservar tu pedido.",
+  payBy: "Paga antes de las {{time}}",
   list: {
     active: "En curso",
     scheduled: "Programados",
@@ -157,6 +160,8 @@ export const es: typeof en = {
   },
   placed: "¡Pedido registrado!",
   news: {
+    pending_payment: "Paga antes de las {{time}} para conservar tu pedido.",
+    afterHours: "Las entregas inician a las {{time}}.",
     scheduled: "Lo confirmaremos el día de la entrega.",
     confirmed: "Te avisaremos cuando la pipa vaya en camino.",
     en_route: "Por favor deja libre el paso a tu tanque.",
@@ -166,7 +171,7 @@ export const es: typeof en = {
   },
   cancelCause: {
     customer: "Cancelaste este pedido.",
-    dispatch: "Tuvimos que cancelar este pedido. Lo sentimos.",
+    dispatch: "Lo sentimos, tuvimos que cancelarlo.",
     replaced: "Reemplazaste este pedido por uno nuevo.",
     payment_expired: "El pago no se completó en {{minutes}} minutos.",
     card_declined: "Tu banco rechazó la tarjeta.",
@@ -174,11 +179,12 @@ export const es: typeof en = {
   },
   reason: "Motivo: {{reason}}",
   timeline: "Seguimiento",
+  received: "Pedido recibido",
   toCome: "Pendiente",
   minutesLeft_one: "Queda {{count}} minuto",
   minutesLeft_other: "Quedan {{count}} minutos",
   bill: {
-    title: "Tu cuenta",
+    title: "Desglose",
     ordered: "Litros pedidos",
     delivered: "Litros surtidos",
     price: "Precio por litro",
@@ -241,7 +247,7 @@ export const es: typeof en = {
   help: "¿Necesitas ayuda?",
   actions: {
     pay: "Pagar {{amount}}",
-    saveCard: "Guardar mi tarjeta",
+    done: "Listo",
     cancel: "Cancelar pedido",
     reorder: "Volver a pedir",
     chat: "Chatear sobre este pedido",

@@ -48,7 +48,7 @@ export const es: typeof en = {
   pending: "Puntos en camino",
   saved: "Has ahorrado",
   expires: {
-    title: "Tus puntos vencen el {{date}}",
+    title: "Vencen el {{date}}",
     message: "Recibe un pedido antes de ese día y los conservas todos.",
   },
   rules: {
