@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { throttles } from "../../backend/app/db/schema/accounts";
 import { EVENTS_PATH } from "../../backend/app/gateways/payment/contract";
@@ -6,6 +5,7 @@ import { REQUESTS_PER_MINUTE } from "../../backend/app/http/request-limit";
 import { DAY, MINUTE } from "../../backend/app/lib/time";
 import { passwordMatches } from "../../backend/app/services/accounts/passwords";
 import { countAttempt, THROTTLES } from "../../backend/app/services/accounts/throttle";
+import { accountCalls, newEmail } from "../support/accounts";
 import { backendForFile } from "../support/backend";
 import { BACKOFFICE_KEY, httpClient, ok, PASSWORD } from "../support/client";
 import { postgresUrl } from "../support/databases";
@@ -17,17 +17,15 @@ vi.mock("../../backend/app/services/accounts/passwords", { spy: true });
 const settings = { rateLimits: true, trustedProxies: ["127.0.0.1"], webDir: sampleWebDir() };
 const backend = await backendForFile({ settings });
 const { anonymous, ctx } = backend;
+const { newCustomer, wait } = accountCalls(backend);
 
 // Callers' addresses are only ever named in a header, and come from the ranges kept for documentation.
 let addressCount = 0;
 const newAddress = () => `203.0.113.${++addressCount}`;
 const from = (address) => ({ "x-forwarded-for": address });
-const newEmail = () => `${randomUUID()}@example.com`;
-const newCustomer = () => backend.addCustomer({ address: null });
 const logIn = (email, address, password = PASSWORD, client = anonymous) =>
   client.post("/auth/login", { email, password }, from(address));
 const guessWrong = (email, address, client?) => logIn(email, address, "a wrong guess", client);
-const wait = (ms) => backend.clock.set(backend.clock.now().getTime() + ms);
 
 /** How many of `count` simultaneous calls got each status. */
 async function tally(count, call) {
