@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
@@ -46,16 +46,8 @@ async function writeCompressedTwins(folder) {
   );
 }
 
-const appSettings = () => ["SENTRY_DSN", "GOOGLE_MAPS_API_KEY", "APP_ID"].map((name) => process.env[name]);
-
 async function exportWeb(output) {
-  // Metro inlines the app's configuration but leaves it out of its cache key, so each one gets its own cache.
-  const configuration = fingerprint(["frontend/app.config.ts"], appSettings());
-  const cache = join(root, "node_modules/.cache", `metro-${configuration}`);
-  mkdirSync(cache, { recursive: true });
-  await runExpo(["export", "--platform", "web", "--output-dir", output], {
-    env: { TMPDIR: cache, TEMP: cache },
-  });
+  await runExpo(["export", "--platform", "web", "--output-dir", output]);
   await writeCompressedTwins(output);
 }
 
@@ -71,7 +63,7 @@ export async function ensureBuilt() {
     name: "web",
     title: "Building the web app (a minute or two the first time)",
     sources: ["frontend"],
-    settings: appSettings(),
+    settings: [process.env.SENTRY_DSN, process.env.GOOGLE_MAPS_API_KEY],
     build: exportWeb,
   });
 }

@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { scratchFolder } from "../support/scratch-folder";
 
 const TIME_LIMIT_MS = 30 * 60_000;
+const SERVER_URL = "https://gas.example.com";
 const read = (...path) => readFileSync(join(...path), "utf8");
 
 function expo(cwd, ...args) {
@@ -14,7 +15,7 @@ function expo(cwd, ...args) {
     NODE_ENV: undefined,
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
-    EXPO_PUBLIC_API_URL: "https://gas.example.com",
+    EXPO_PUBLIC_API_URL: SERVER_URL,
   };
   return promisify(execFile)(process.execPath, [resolve("node_modules/expo/bin/cli"), ...args], { cwd, env });
 }
@@ -28,7 +29,7 @@ test.each(["ios", "android"])("the app bundles for %s", { timeout: TIME_LIMIT_MS
   await expo("frontend", "export", "--platform", platform, "--output-dir", output, ...bytecode);
 
   const { bundle, assets } = JSON.parse(read(output, "metadata.json")).fileMetadata[platform];
-  expect(read(output, bundle)).toContain("https://gas.example.com");
+  expect(read(output, bundle).includes(SERVER_URL), "the bundle holds the server's address").toBe(true);
   const files = new Set([bundle, ...assets.map(({ path }) => path)]);
   const bytes = [...files].reduce((sum, file) => sum + statSync(join(output, file)).size, 0);
   console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of code and assets`);
