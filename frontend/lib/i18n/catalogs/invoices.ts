@@ -34,7 +34,7 @@ export const en = {
     emptyTitle: "No invoices yet",
     emptyMessage: "Request one from a delivered order, within the month of its delivery.",
     seeOrders: "See my orders",
-    order: "Order {{number}}",
+    order: "Order #{{number}}",
   },
   status: { requested: "Requested", issued: "Issued", failed: "Failed" },
   invoice: {
@@ -97,7 +97,7 @@ export const es: typeof en = {
     emptyTitle: "Aún no tienes facturas",
     emptyMessage: "Solicítala desde un pedido entregado, dentro del mes de su entrega.",
     seeOrders: "Ver mis pedidos",
-    order: "Pedido {{number}}",
+    order: "Pedido #{{number}}",
   },
   status: { requested: "Solicitada", issued: "Emitida", failed: "Rechazada" },
   invoice: {
