@@ -29,7 +29,7 @@ export const geoJsonInput = z
   .meta({ description: "Any GeoJSON that holds polygons, in longitude and latitude (WGS 84), up to 5 MB" });
 
 /** Intl also takes offsets and abbreviations, which would not follow a place's clock changes. */
-function isTimeZone(timeZone: string): boolean {
+export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
     return timeZone.includes("/") || timeZone === "UTC";

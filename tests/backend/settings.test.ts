@@ -66,6 +66,7 @@ describe("production", () => {
     ["ISSUER_TAX_REGIME", "999"],
     ["ISSUER_TAX_REGIME", "612"],
     ["ISSUER_POSTAL_CODE", "7600"],
+    ["ISSUER_TIME_ZONE", "Cancun"],
   ])("refuses %s=%s by name, without repeating the value", (name, value) => {
     const message = complaint(() => read({ ...CARD_SETTINGS, ...INVOICE_SETTINGS, [name]: value }));
     expect(namesIn(message)).toEqual([name]);
@@ -105,6 +106,7 @@ describe("production", () => {
     const config = read({
       ...INVOICE_SETTINGS,
       ISSUER_RFC: "aaa-010101-aaa",
+      ISSUER_TIME_ZONE: "America/Cancun",
       PUBLIC_URL: "https://Gas.example.com/",
       TRUSTED_PROXIES: "loopback, 10.0.0.0/8",
       POINTS_EXPIRY_MONTHS: "12",
@@ -113,7 +115,7 @@ describe("production", () => {
     });
     expect(config).toMatchObject({ poolSize: 25, logLevel: "warn" });
     expect(config.settings).toMatchObject({
-      issuer: { rfc: "AAA010101AAA", taxRegime: "601" },
+      issuer: { rfc: "AAA010101AAA", taxRegime: "601", timeZone: "America/Cancun" },
       publicUrl: "https://gas.example.com",
       trustedProxies: ["loopback", "10.0.0.0/8"],
       pointsExpiryMonths: 12,
