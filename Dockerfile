@@ -4,8 +4,8 @@ COPY . .
 # Built into the web app. Left out, crash reports stay off.
 ARG SENTRY_DSN
 RUN npm run build
-# Leaves the server's libraries alone, at the versions of the lock.
-RUN npm ci --omit=dev --ignore-scripts --workspaces=false
+# Keeps only the server's libraries, at the versions of the lock.
+RUN npm pkg delete workspaces devDependencies && npm prune --omit=dev --ignore-scripts
 
 FROM node:22-bookworm-slim
 WORKDIR /app
