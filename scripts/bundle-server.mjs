@@ -3,7 +3,7 @@ import { build } from "tsdown";
 await build({
   config: false,
   entry: "backend/app/cli/main.ts",
-  outDir: "dist/server",
+  outDir: process.argv[2] ?? "dist/server",
   platform: "node",
   target: "node20.19",
   fixedExtension: false,
