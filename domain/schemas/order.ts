@@ -46,6 +46,7 @@ export const orderSchema = z.object({
   discount: pesos,
   total: pesos,
   finalTotal: pesos.nullable(),
+  amountHeld: pesos.nullable().describe("What was authorized on the card"),
   amountDue: pesos.describe("What the card did not cover, to be paid at the door"),
   paymentMethod: z.enum(PAYMENT_METHODS),
   paymentStatus: z.enum(PAYMENT_STATUSES),

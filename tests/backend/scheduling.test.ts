@@ -122,6 +122,15 @@ describe("a scheduled card order", () => {
     expect(await backend.charges(id)).toMatchObject([{ authorized: "1030.00", captured: "1030.00" }]);
   });
 
+  test("shows the customer and dispatch what a later price leaves above the hold", async () => {
+    const { id, now } = await saved();
+    await setClock("19T00:00");
+    await backend.setPrice("10.30", "2027-01-20");
+    await setClock("20T00:00");
+    expect(await now()).toMatchObject({ total: "1010.00", amountHeld: "980.00" });
+    expect((await ok(backend.report(id, "en_route"))).amountToCollect).toBe("30.00");
+  });
+
   test("is authorized at once when delivery is tomorrow", async () => {
     expect((await saved("approve", "2027-01-16")).paid).toMatchObject({
       status: "scheduled",

@@ -1,4 +1,5 @@
 import { formatPesos, toCentavos } from "@gas-delivery/domain/money";
+import { splitCardPayment } from "@gas-delivery/domain/quote";
 import type { Order, PaymentMethod } from "@gas-delivery/domain/schemas/order";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -40,7 +41,11 @@ export function PaymentSection({ order }: { order: Order }) {
   const state = paymentState(order);
   const speaksForItself = state === "paid" || state === "free" || state === "charged";
   const owed = toCentavos(order.finalTotal ?? order.total);
-  const due = toCentavos(order.amountDue);
+  // Repricing can outgrow the hold before delivery, and the customer should have the difference ready.
+  const due =
+    state === "held" && order.amountHeld
+      ? splitCardPayment(owed, toCentavos(order.amountHeld)).amountDue
+      : toCentavos(order.amountDue);
 
   return (
     <Section caption={t("payment.title")} testID="order-payment">

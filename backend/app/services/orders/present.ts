@@ -28,6 +28,7 @@ export function presentOrder(order: OrderRow): Order {
     discount: toDecimal(order.discount),
     total: toDecimal(order.total),
     finalTotal: order.finalTotal === null ? null : toDecimal(order.finalTotal),
+    amountHeld: order.amountHeld === null ? null : toDecimal(order.amountHeld),
     amountDue: toDecimal(order.amountDue),
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
@@ -61,9 +62,9 @@ export function presentForDispatch(
   { name, phone }: DispatchOrder["customer"],
 ): DispatchOrder {
   return {
-    ...presentOrder(order),
     customer: { name, phone },
     amountToCollect: toDecimal(amountToCollect(order)),
     cardType: order.cardType,
+    ...presentOrder(order),
   };
 }
