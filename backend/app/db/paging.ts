@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from "@gas-delivery/domain/schemas/common";
+import { sql, type Column, type SQL } from "drizzle-orm";
 
 /** Select rows whose sequence is below `before`, newest first, at most `fetch`: one more than a page. */
 export function pageBounds({ cursor, limit }: PageQuery): { before: number; fetch: number } {
@@ -17,3 +18,9 @@ export function toPage<Row, Item>(
     nextCursor: lastShown ? String(sequenceOf(lastShown)) : null,
   };
 }
+
+/**
+ * Sorts as the id does, but not by its index. While its statistics still count rows that were due earlier,
+ * PostgreSQL would walk the whole table by that index on every round of a job, in search of a full batch.
+ */
+export const inIdOrder = (id: Column): SQL => sql`uuid_send(${id})`;

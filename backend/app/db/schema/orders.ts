@@ -81,6 +81,9 @@ export const orders = pgTable(
     uniqueIndex().on(t.userId, t.idempotencyKey),
     index().on(t.userId, t.number),
     index().on(t.addressId, t.number),
+    // One for each of dispatch's filters. Without its own, a list's last page would read every older order.
+    index().on(t.status, t.number),
+    index().on(t.zoneId, t.number),
     index().on(t.status, t.zoneId, t.number),
     index("orders_open").on(t.userId).where(orderIsOpen),
     index()

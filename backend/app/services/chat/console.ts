@@ -29,20 +29,23 @@ export async function listOpenConversations(
   query: PageQuery,
 ): Promise<Page<ConversationSummary>> {
   const { before, fetch } = pageBounds(query);
-  const rows = await ctx.db.sql
-    .select({ customer: users, last: chatMessages })
+  // The page is cut before the joins, or PostgreSQL would make them for every open conversation.
+  const page = ctx.db.sql
+    .select()
     .from(conversations)
-    .innerJoin(users, eq(users.id, conversations.userId))
-    .innerJoin(
-      chatMessages,
-      and(
-        eq(chatMessages.conversationId, conversations.id),
-        eq(chatMessages.seq, conversations.lastMessageSeq),
-      ),
-    )
     .where(and(sql`${conversations.open}`, lt(conversations.lastMessageSeq, before)))
     .orderBy(desc(conversations.lastMessageSeq))
-    .limit(fetch);
+    .limit(fetch)
+    .as("page");
+  const rows = await ctx.db.sql
+    .select({ customer: users, last: chatMessages })
+    .from(page)
+    .innerJoin(users, eq(users.id, page.userId))
+    .innerJoin(
+      chatMessages,
+      and(eq(chatMessages.conversationId, page.id), eq(chatMessages.seq, page.lastMessageSeq)),
+    )
+    .orderBy(desc(page.lastMessageSeq));
   return toPage(
     rows,
     query,

@@ -1,5 +1,6 @@
 import { and, eq, gt, isNotNull, isNull, lte, or } from "drizzle-orm";
 import type { Context } from "../../context";
+import { inIdOrder } from "../../db/paging";
 import { invoiceInProgress, invoices, type InvoiceRow } from "../../db/schema/invoices";
 import { orders, type OrderRow } from "../../db/schema/orders";
 import { GATEWAY_TIMEOUT_MS } from "../../gateways/http";
@@ -28,7 +29,7 @@ export function findDueInvoices(ctx: Context, afterId: string, limit: number): P
     .from(invoices)
     .innerJoin(orders, eq(orders.id, invoices.orderId))
     .where(and(isDue(ctx), gt(invoices.id, afterId)))
-    .orderBy(invoices.id)
+    .orderBy(inIdOrder(invoices.id))
     .limit(limit);
 }
 

@@ -2,6 +2,7 @@ import { windowTimes } from "@gas-delivery/domain/schedule";
 import { and, gt, lte } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
+import { inIdOrder } from "../../db/paging";
 import { orders, type OrderRow } from "../../db/schema/orders";
 import { instantOf, later, MINUTE } from "../../lib/time";
 import { isAuthorizing, startAuthorization } from "../payments/charges";
@@ -18,7 +19,7 @@ export function findDueOrders(ctx: Context, afterId: string, limit: number): Pro
     .select({ id: orders.id })
     .from(orders)
     .where(and(lte(orders.dueAt, ctx.clock.now()), gt(orders.id, afterId)))
-    .orderBy(orders.id)
+    .orderBy(inIdOrder(orders.id))
     .limit(limit);
 }
 

@@ -2,6 +2,7 @@ import { isOpen } from "@gas-delivery/domain/order-status";
 import { and, eq, gt, isNotNull, lte, sql } from "drizzle-orm";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Context } from "../../context";
+import { inIdOrder } from "../../db/paging";
 import { charges, type ChargeRow, type OrderRow } from "../../db/schema/orders";
 import { GATEWAY_TIMEOUT_MS } from "../../gateways/http";
 import type { PaymentGateway } from "../../gateways/payment/gateway";
@@ -18,7 +19,7 @@ export function findDueCharges(ctx: Context, afterId: string, limit: number): Pr
     .select({ id: charges.id })
     .from(charges)
     .where(and(lte(charges.dueAt, ctx.clock.now()), gt(charges.id, afterId)))
-    .orderBy(charges.id)
+    .orderBy(inIdOrder(charges.id))
     .limit(limit);
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, gt, isNotNull, isNull, lte } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
+import { inIdOrder } from "../../db/paging";
 import { users } from "../../db/schema/accounts";
 import { addMonths, DEFAULT_TIME_ZONE, startOfDay, wallClock } from "../../lib/time";
 import { lockUser } from "../accounts/users";
@@ -48,7 +49,7 @@ export async function findLapsedUsers(
     .select({ id: users.id })
     .from(users)
     .where(and(lte(users.pointsExpireAt, ctx.clock.now()), gt(users.id, afterId)))
-    .orderBy(users.id)
+    .orderBy(inIdOrder(users.id))
     .limit(limit);
 }
 
