@@ -1,6 +1,6 @@
-import helmet from "@fastify/helmet";
 import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import type { Context } from "../context";
 import { Refusal } from "../lib/refusal";
 import { routers } from "../routers";
@@ -34,17 +34,7 @@ export async function buildApp(ctx: Context, extraRouters: Router[]): Promise<Ap
   acceptEmptyJson(app);
   logRequests(app);
 
-  await app.register(helmet, {
-    // The payment popup must be able to tell the page that opened it that it is done.
-    crossOriginOpenerPolicy: false,
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        frameSrc: ["'self'", "blob:"],
-        connectSrc: ["'self'", "https://*.sentry.io"],
-      },
-    },
-  });
+  addSecurityHeaders(app);
   forbidCaching(app);
   enforceAccess(app, ctx);
   if (ctx.settings.rateLimits) await limitRequests(app);
@@ -62,6 +52,22 @@ function acceptEmptyJson(app: App): void {
     if (body === "") done(null, undefined);
     else void parseJson(request, body, done);
   });
+}
+
+/** Helmet's own middleware, made once: its Fastify plugin parses the policy again for every request. */
+function addSecurityHeaders(app: App): void {
+  const setHeaders = helmet({
+    // The payment popup must be able to tell the page that opened it that it is done.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        frameSrc: ["'self'", "blob:"],
+        connectSrc: ["'self'", "https://*.sentry.io"],
+      },
+    },
+  });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 /** Answers hold personal data. The web build's files say for themselves how long they keep. */

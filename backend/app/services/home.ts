@@ -92,12 +92,12 @@ export async function homeFor(ctx: Context, user: UserRow): Promise<Home> {
     offer.invoicing ? selectTaxProfiles(ctx.db, { userId: user.id }) : [],
   ]);
   return {
-    ...offer,
     user: presentUser(user),
+    ...offer,
     addresses: places.map(({ address, zone, price, lastOrder }) => ({
-      ...presentAddress(address),
       zone: zone && zoneToday(zone, price, now),
       lastOrder,
+      ...presentAddress(address),
     })),
     openOrders: openOrders.map(presentOrder),
     taxProfiles: profiles.map(presentTaxProfile),

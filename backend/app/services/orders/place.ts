@@ -84,7 +84,6 @@ function draftOrder(
     scheduledDate: schedule?.date ?? null,
   };
   return {
-    ...timing,
     id: randomUUID(),
     addressId: address.id,
     address: addressCopyOf(address),
@@ -114,5 +113,7 @@ function draftOrder(
     invoiceableUntil: null,
     dueAt: nextDueAt(timing),
     revision: 1,
+    // Last, because V8 makes a new hidden class for each key that follows a leading spread, on every call.
+    ...timing,
   };
 }

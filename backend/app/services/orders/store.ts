@@ -101,7 +101,7 @@ const insertRow = statement((db) =>
 );
 
 export async function insertOrder(ctx: Context, tx: Tx, row: NewOrder): Promise<OrderRow> {
-  const order = { ...row, ...onlyRow(await insertRow(tx, row)) };
+  const order = { number: onlyRow(await insertRow(tx, row)).number, ...row };
   await publish(ctx, tx, order);
   return order;
 }
