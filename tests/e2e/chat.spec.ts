@@ -64,7 +64,8 @@ test("in airplane mode a message is not sent; after a restart, a tap sends it on
   await box(page).fill("A medio escribir");
   await page.reload();
   await expect(box(page)).toHaveValue("A medio escribir");
-  await button(page, NOT_SENT).click();
+  await expect(button(page, NOT_SENT)).toBeVisible();
+  await page.getByText("Es urgente").click();
   await expect(bubbles(page, "Es urgente")).toHaveText([/Sent · /]);
   expect(await storedTexts(customer)).toEqual(["Es urgente", "Me quedé sin gas", "¿Sigues ahí?"]);
   await expect(page.getByTestId("message")).toHaveCount(3);

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { Pill } from "@/components/ui/Pill";
@@ -28,7 +28,14 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   return (
     <View testID="message" style={[styles.row, own && styles.ownRow]}>
       <View style={[styles.bubble, own && styles.ownBubble]}>
-        <Text selectable>{message.text}</Text>
+        {message.state === "sent" ? (
+          <Text selectable>{message.text}</Text>
+        ) : (
+          // People tap the message as readily as the line under it, which is the control that has a name.
+          <Pressable accessible={false} tabIndex={-1} onPress={() => onRetry(message.clientId)}>
+            <Text>{message.text}</Text>
+          </Pressable>
+        )}
         {orderId &&
           (onOpenOrder ? (
             <Chip icon="link-variant" label={orderName} onPress={() => onOpenOrder(orderId)} />
