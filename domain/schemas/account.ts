@@ -46,7 +46,8 @@ export const phoneInput = z
   .refine((phone) => readPhone(phone) !== null, problem("bad_phone"));
 
 export const profileInput = z.object({ name: nameInput, phone: phoneInput });
-export const profilePatch = profileInput.partial();
+/** Null is for what has not been given yet, so that a user can be sent back as it was read. */
+export const profilePatch = z.object({ name: nameInput.nullish(), phone: phoneInput.nullish() });
 export type ProfilePatch = z.infer<typeof profilePatch>;
 
 export const isProfileComplete = (user: Pick<User, "name" | "phone">): boolean =>

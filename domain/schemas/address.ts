@@ -46,9 +46,9 @@ export const addressInput = z.object({
   references: optionalLineInput(300),
   lat: latitude,
   lng: longitude,
-  pinSource: z.enum(PIN_SOURCES).optional(),
+  pinSource: z.enum(PIN_SOURCES).nullish(),
   tankCapacityL: z.number().int(problem("whole_liters")).min(MIN_TANK_LITERS).max(MAX_TANK_LITERS).nullish(),
-  isDefault: z.boolean().optional(),
+  isDefault: z.boolean().nullish(),
 });
 export type AddressInput = z.infer<typeof addressInput>;
 

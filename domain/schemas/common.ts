@@ -33,12 +33,18 @@ export const dateInput = z.iso
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+/** A parameter left blank, as in `?status=&limit=`, was not given. */
+export const blankIsAbsent = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value) => (value === "" ? undefined : value), schema);
+
+export const dryRunQuery = z.object({ dryRun: z.stringbool().default(false) });
+
 export const pageQuery = z.object({
   cursor: z
     .string()
     .regex(/^\d{0,15}$/)
     .optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: blankIsAbsent(z.coerce.number().int().min(1).max(100).default(20)),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 

@@ -63,8 +63,6 @@ export const zoneOverviewSchema = zoneSchema.omit({ polygon: true }).extend({
 });
 export type ZoneOverview = z.infer<typeof zoneOverviewSchema>;
 
-export const importQuery = z.object({ dryRun: z.stringbool().default(false) });
-
 export const zoneImport = z.object({ items: z.array(namedZone).min(1).max(MAX_IMPORT_ZONES) });
 
 export const stationImport = z.object({
@@ -76,7 +74,7 @@ export const priceImport = z.object({
     .array(priceInput.extend({ zoneId: slugInput, effectiveFrom: dateInput }))
     .min(1)
     .max(MAX_IMPORT_ROWS),
-  confirmJumps: z.boolean().optional(),
+  confirmJumps: z.boolean().nullish(),
 });
 export type PriceImport = z.infer<typeof priceImport>;
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { MAX_LITERS } from "../liters";
 import { problem } from "../messages";
 import { ORDER_STATUSES } from "../order-status";
-import { id, instant, optionalLineInput, pageQuery, pesos, slugInput } from "./common";
+import { blankIsAbsent, id, instant, optionalLineInput, pageQuery, pesos, slugInput } from "./common";
 import { CARD_TYPES, orderSchema } from "./order";
 
 export const dispatchOrderSchema = orderSchema.extend({
@@ -13,9 +13,9 @@ export const dispatchOrderSchema = orderSchema.extend({
 export type DispatchOrder = z.infer<typeof dispatchOrderSchema>;
 
 export const dispatchOrdersQuery = pageQuery.extend({
-  status: z.enum(ORDER_STATUSES).optional(),
-  zoneId: slugInput.optional(),
-  number: z.coerce.number().int().positive().optional(),
+  status: blankIsAbsent(z.enum(ORDER_STATUSES).optional()),
+  zoneId: blankIsAbsent(slugInput.optional()),
+  number: blankIsAbsent(z.coerce.number().int().positive().optional()),
 });
 export type DispatchOrdersQuery = z.infer<typeof dispatchOrdersQuery>;
 

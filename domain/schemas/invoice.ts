@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, idInput, instant, pageQuery, pesos } from "./common";
+import { blankIsAbsent, id, idInput, instant, pageQuery, pesos } from "./common";
 
 /** The part of a tax profile that an invoice keeps for itself. */
 export const taxDataSchema = z.object({
@@ -36,7 +36,7 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 
 export const invoiceInput = z.object({ taxProfileId: idInput });
 
-export const invoicesQuery = pageQuery.extend({ orderId: idInput.optional() });
+export const invoicesQuery = pageQuery.extend({ orderId: blankIsAbsent(idInput.optional()) });
 export type InvoicesQuery = z.infer<typeof invoicesQuery>;
 
 export const INVOICE_FILE_TYPES = { pdf: "application/pdf", xml: "application/xml" } as const;

@@ -74,7 +74,7 @@ export const orderInput = z.object({
   addressId: idInput,
   liters: z.number().int(problem("whole_liters")),
   paymentMethod: z.enum(PAYMENT_METHODS),
-  usePoints: z.boolean().default(false),
+  usePoints: z.boolean().nullish().transform(Boolean),
   expectedTotal: pesosInput.describe("The total that the customer saw"),
   schedule: z.object({ date: dateInput, window: z.enum(WINDOWS) }).nullish(),
   taxProfileId: idInput.nullish().describe("Invoice this order on delivery"),

@@ -1,9 +1,14 @@
 import { problem } from "@gas-delivery/domain/messages";
-import { type Address, addressInput, type AddressInput } from "@gas-delivery/domain/schemas/address";
+import {
+  type Address,
+  addressInput,
+  type AddressInput,
+  PIN_SOURCES,
+} from "@gas-delivery/domain/schemas/address";
 import { readWholeNumber } from "@gas-delivery/domain/typed-number";
 import { z } from "zod";
 
-const placedPin = addressInput.pick({ lat: true, lng: true, pinSource: true }).required();
+const placedPin = addressInput.pick({ lat: true, lng: true }).extend({ pinSource: z.enum(PIN_SOURCES) });
 export type PlacedPin = z.infer<typeof placedPin>;
 
 /** A capacity as people type it ("1,000", "300 L"). Left blank, it is unknown. */
@@ -27,6 +32,7 @@ export const addressForm = addressInput
   .extend({
     pin: placedPin.nullable().refine((pin) => pin !== null, problem("required")),
     tankCapacityL: typedCapacity,
+    isDefault: z.boolean().optional(),
   })
   // An address stops being the default only when another takes its place.
   .transform(({ pin, isDefault, ...fields }): AddressInput => ({

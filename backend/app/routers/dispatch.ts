@@ -1,11 +1,10 @@
-import { idParams, listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
+import { dryRunQuery, idParams, listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
 import {
   dispatchOrderSchema,
   dispatchOrdersQuery,
   orderChangeSchema,
   statusReportInput,
 } from "@gas-delivery/domain/schemas/dispatch";
-import { z } from "zod";
 import type { Router } from "../http/router";
 import { readChanges } from "../services/orders/change-feed";
 import { getForDispatch, listForDispatch } from "../services/orders/dispatch-view";
@@ -53,7 +52,7 @@ export const dispatchRouter: Router = (app, ctx) => {
       schema: {
         summary: "Report that an order is on its way, delivered or cancelled",
         params: idParams,
-        querystring: z.object({ dryRun: z.stringbool().default(false) }),
+        querystring: dryRunQuery,
         body: statusReportInput,
         response: { 200: dispatchOrderSchema },
       },

@@ -1,5 +1,5 @@
+import { dryRunQuery } from "@gas-delivery/domain/schemas/common";
 import {
-  importQuery,
   importReportSchema,
   MAX_LOAD_BYTES,
   priceImport,
@@ -12,7 +12,7 @@ import { importStations } from "../services/coverage/stations";
 import { importZones } from "../services/coverage/zones";
 
 const options = { config: { access: "backoffice" }, bodyLimit: MAX_LOAD_BYTES } as const;
-const schema = { querystring: importQuery, response: { 200: importReportSchema } };
+const schema = { querystring: dryRunQuery, response: { 200: importReportSchema } };
 
 export const importsRouter: Router = (app, ctx) => {
   app.post(
