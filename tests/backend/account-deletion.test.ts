@@ -51,7 +51,8 @@ test("nothing that names the customer is left, but for their issued invoices", a
   await bystander.earn(50);
   const untouched = await ok(bystander.get("/home"));
 
-  expect((await invoicedOrder(customer, { legalName: "KEPT BY LAW" })).status).toBe("issued");
+  const kept = { legalName: "KEPT BY LAW", email: customer.email };
+  expect((await invoicedOrder(customer, kept)).status).toBe("issued");
   gatewayFaults.set("/stamps", { outcome: "refused", reason: "Erase-me is not registered" });
   expect((await invoicedOrder(customer, { legalName: "ERASE-ME SA" })).status).toBe("failed");
   const scheduled = await customer.order(

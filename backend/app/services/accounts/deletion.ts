@@ -40,6 +40,11 @@ async function keepOnlyFiscalRecord(tx: Tx, userId: string): Promise<void> {
     })
     .where(eq(orders.userId, userId));
   await tx.sql.delete(invoices).where(and(eq(invoices.userId, userId), ne(invoices.status, "issued")));
+  // The e-mail is no part of the stamped document.
+  await tx.sql
+    .update(invoices)
+    .set({ taxData: sql`jsonb_set(${invoices.taxData}, '{email}', '""')` })
+    .where(eq(invoices.userId, userId));
   for (const table of [addresses, taxProfiles, notifications]) {
     await tx.sql.delete(table).where(eq(table.userId, userId));
   }
