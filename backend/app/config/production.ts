@@ -37,13 +37,19 @@ const sender = z
     "must be an e-mail address, or Name <address>",
   );
 
+/** Calls add their path to it. `fetch` refuses a password in an address, with an error that quotes it. */
+const gatewayUrl = urlOf("https", "http").refine((text) => {
+  const { href, origin, pathname } = new URL(text);
+  return href === origin + pathname;
+}, "must hold no user, password or query");
+
 const payment = {
-  PAYMENT_GATEWAY_URL: urlOf("https", "http").optional(),
+  PAYMENT_GATEWAY_URL: gatewayUrl.optional(),
   PAYMENT_GATEWAY_KEY: headerSafe.optional(),
   PAYMENT_EVENT_SECRET: strongSecret.optional(),
 };
 const stamping = {
-  STAMPING_GATEWAY_URL: urlOf("https", "http").optional(),
+  STAMPING_GATEWAY_URL: gatewayUrl.optional(),
   STAMPING_GATEWAY_KEY: headerSafe.optional(),
   ISSUER_RFC: rfcInput
     .refine((rfc) => rfcKind(rfc) !== "generic", "must be the company's own RFC")
