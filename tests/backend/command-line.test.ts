@@ -47,13 +47,13 @@ describe("finding the server", () => {
 
 describe("orders", () => {
   test("are listed newest first, filtered, and advanced by number or id", async () => {
-    const customer = await backend.addCustomer();
+    const customer = await backend.addCustomer({ address: { intNumber: "3" } });
     const [first, second] = [await customer.order(), await customer.order({ liters: 50 })];
 
     const [, ...rows] = (await cli("orders list")).stdout.trim().split("\n");
     expect(rows).toEqual([
       expect.stringMatching(`^${second.number} +confirmed .* 50 +cash +\\$500.00 +Cliente de muestra`),
-      expect.stringMatching(`^${first.number} +confirmed .*Hidalgo 12, Centro$`),
+      expect.stringMatching(`^${first.number} +confirmed .*Hidalgo 12, Int. 3, Centro$`),
     ]);
 
     expect(await cli(`orders advance ${first.number}`)).toMatchObject(printing("confirmed -> en_route"));

@@ -1,7 +1,9 @@
+import { streetLine } from "@gas-delivery/domain/address-text";
 import { formatPesos } from "@gas-delivery/domain/money";
 import { ORDER_STATUSES, type OrderStatus } from "@gas-delivery/domain/order-status";
 import type { Page } from "@gas-delivery/domain/schemas/common";
 import type { DispatchOrder } from "@gas-delivery/domain/schemas/dispatch";
+import { CARD_TYPES } from "@gas-delivery/domain/schemas/order";
 import { InvalidArgumentError, Option, type Command } from "commander";
 import { EXIT, Failure } from "../lib/failure";
 import { connectBackoffice, type Backoffice } from "./backoffice-client";
@@ -56,7 +58,7 @@ async function listOrders({ status, zone, limit, json }: ListOptions, command: C
       formatPesos(order.amountToCollect),
       customer.name,
       customer.phone,
-      address && `${address.street} ${address.extNumber}, ${address.neighborhood}`,
+      address && `${streetLine(address)}, ${address.neighborhood}`,
     ]),
   );
 }
@@ -117,7 +119,7 @@ export function addOrderCommands(program: Command): void {
     )
     .option("--liters <liters>", "liters delivered (default: those requested)", wholeNumber)
     .option("--confirm-excess", "accept more than 120% of the liters requested")
-    .addOption(new Option("--card-type <type>", "the card used at the terminal").choices(["credit", "debit"]))
+    .addOption(new Option("--card-type <type>", "the card used at the terminal").choices(CARD_TYPES))
     .option("--reason <text>", "why it is cancelled, which the customer reads")
     .option("--dry-run", "say what to collect and store nothing")
     .action(advanceOrder);
