@@ -8,7 +8,6 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export const OPEN_STATUSES = ["pending_payment", "scheduled", "confirmed", "en_route"] as const;
 export const MAX_OPEN_ORDERS = 20;
 export const PAYMENT_MINUTES = 15;
 

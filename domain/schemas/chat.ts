@@ -21,7 +21,7 @@ export const chatMessageSchema = z.object({
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
-export const typingInput = z.object({ conversationId: idInput.toLowerCase() });
+export const typingInput = z.object({ conversationId: idInput });
 
 export const messageInput = typingInput.extend({
   text: paragraphInput(MAX_MESSAGE_LENGTH),

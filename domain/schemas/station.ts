@@ -18,4 +18,3 @@ export const stationInput = z.object({
   hours: lineInput(100),
   zoneId: slugInput,
 });
-export type StationInput = z.infer<typeof stationInput>;

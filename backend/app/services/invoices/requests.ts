@@ -1,11 +1,12 @@
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { onlyRow, type Tx } from "../../db/database";
 import { invoices } from "../../db/schema/invoices";
-import { orders, type OrderRow } from "../../db/schema/orders";
-import { found, Refusal } from "../../lib/refusal";
+import type { OrderRow } from "../../db/schema/orders";
+import { Refusal } from "../../lib/refusal";
 import { lockCaller } from "../accounts/users";
 import { offerOf } from "../company";
+import { ownOrder } from "../orders/store";
 import { stampInvoice } from "./stamping";
 import { ownTaxProfile, taxDataOf } from "./tax-profiles";
 
@@ -51,12 +52,7 @@ export function requestInvoice(
 ): Promise<string> {
   return ctx.db.transaction(async (tx) => {
     await lockCaller(tx, userId);
-    const order = found(
-      await tx.sql
-        .select()
-        .from(orders)
-        .where(and(eq(orders.id, orderId), eq(orders.userId, userId))),
-    );
+    const order = await ownOrder(tx, userId, orderId);
     const earlier = await invoiceOf(tx, order);
     if (earlier && earlier.status !== "failed") return earlier.id;
 
