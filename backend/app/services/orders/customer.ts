@@ -1,25 +1,21 @@
 import { customerCanCancel } from "@gas-delivery/domain/order-status";
 import type { Page } from "@gas-delivery/domain/schemas/common";
 import type { Order, OrdersQuery } from "@gas-delivery/domain/schemas/order";
-import { and, desc, eq, lt } from "drizzle-orm";
+import { and, eq, lt } from "drizzle-orm";
 import type { Context } from "../../context";
 import { pageBounds, toPage } from "../../db/paging";
 import { orders } from "../../db/schema/orders";
-import { param, statement } from "../../db/statement";
+import { param } from "../../db/statement";
 import { Refusal } from "../../lib/refusal";
 import { lockCaller } from "../accounts/users";
 import { settledIfQuick } from "../payments/settlement";
 import { moveOrder } from "./move";
 import { presentOrder } from "./present";
-import { ordersWithKey, ownOrder } from "./store";
+import { ordersWithKey, ownOrder, selectOrders } from "./store";
 
-const selectPage = statement((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.userId, param("userId")), lt(orders.number, param("before"))))
-    .orderBy(desc(orders.number))
-    .limit(param("fetch")),
+const selectPage = selectOrders(
+  and(eq(orders.userId, param("userId")), lt(orders.number, param("before"))),
+  param("fetch"),
 );
 
 export async function listOrders(ctx: Context, userId: string, query: OrdersQuery): Promise<Page<Order>> {

@@ -1,9 +1,10 @@
-import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { onlyRow, type Reader, type Tx } from "../../db/database";
 import { users, type UserRow } from "../../db/schema/accounts";
 import { orderChanges, orderIsOpen, orders, type OrderRow } from "../../db/schema/orders";
 import { param, params, statement } from "../../db/statement";
+import { wholeRow } from "../../db/whole-row";
 import { found } from "../../lib/refusal";
 import { presentOrder } from "./present";
 
@@ -38,12 +39,21 @@ const CHANGING = [
 ] as const;
 export type OrderPatch = Partial<Pick<OrderRow, (typeof CHANGING)[number]>>;
 
-const selectById = statement((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(eq(orders.id, param("id"))),
-);
+/** A prepared query for the orders that meet a condition, newest first. */
+export function selectOrders(condition: SQL | undefined, limit?: Placeholder) {
+  const select = statement((db) => {
+    const all = db
+      .select({ order: wholeRow(orders) })
+      .from(orders)
+      .where(condition)
+      .orderBy(desc(orders.number));
+    return limit ? all.limit(limit) : all;
+  });
+  return async (reader: Reader, values: Record<string, unknown>): Promise<OrderRow[]> =>
+    (await select(reader, values)).map(({ order }) => order);
+}
+
+const selectById = selectOrders(eq(orders.id, param("id")));
 
 export const orderById = async (reader: Reader, id: string): Promise<OrderRow> =>
   found(await selectById(reader, { id }));
@@ -53,23 +63,14 @@ export async function ownOrder(reader: Reader, userId: string, id: string): Prom
   return found((await selectById(reader, { id })).filter((order) => order.userId === userId));
 }
 
-const selectByKey = statement((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.userId, param("userId")), eq(orders.idempotencyKey, param("key")))),
+const selectByKey = selectOrders(
+  and(eq(orders.userId, param("userId")), eq(orders.idempotencyKey, param("key"))),
 );
 
 export const ordersWithKey = (reader: Reader, userId: string, key: string): Promise<OrderRow[]> =>
   selectByKey(reader, { userId, key });
 
-const selectOpen = statement((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.userId, param("userId")), orderIsOpen))
-    .orderBy(desc(orders.number)),
-);
+const selectOpen = selectOrders(and(eq(orders.userId, param("userId")), orderIsOpen));
 
 export const openOrdersOf = (reader: Reader, userId: string): Promise<OrderRow[]> =>
   selectOpen(reader, { userId });
