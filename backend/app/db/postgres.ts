@@ -4,6 +4,8 @@ import pg from "pg";
 import { drizzleOptions, migrationsFolder, withAfterCommit, type Database, type Sql } from "./database";
 
 const CONNECT_TIMEOUT_MS = 5000;
+// A frozen or cut-off instance would otherwise keep its transaction's locks for as long as it stays so.
+const IDLE_TRANSACTION_LIMIT_MS = 60_000;
 
 export function createPool(url: string, max: number): pg.Pool {
   const pool = new pg.Pool({
@@ -11,6 +13,7 @@ export function createPool(url: string, max: number): pg.Pool {
     max,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_LIMIT_MS,
   });
   // A lost connection fails the query that was using it. Unheard, the same event would end the process.
   const ignore = () => {};
