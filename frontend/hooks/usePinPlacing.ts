@@ -10,19 +10,12 @@ import { mapHasStreets } from "@/lib/map/streets";
 import { useDeviceLocation } from "./useDeviceLocation";
 
 /** Beyond this a fix names a neighborhood, not a house, as when the phone shares only an approximate location. */
-const ROUGH_FIX_M = 150;
+const ROUGH_FIX_KM = 0.15;
 /** From further out a map shows no street to go by. */
 const STREETS_VISIBLE_KM = 2;
 /** From further out a bare outline is too small to tell inside from outside. */
 const OUTLINE_VISIBLE_KM = 150;
 const CLOSER_BY = 8;
-
-/** A spot that the app suggested. It becomes the address's pin only once the customer confirms or moves it. */
-export interface Proposal {
-  pin: Pin;
-  /** Absent for a rough fix of the phone. */
-  area?: CoveredArea;
-}
 
 interface PinPlacingOptions {
   placed: PlacedPin | null;
@@ -34,16 +27,17 @@ interface PinPlacingOptions {
 export function usePinPlacing({ placed, onChange, zones }: PinPlacingOptions) {
   const { location, locate, forget } = useDeviceLocation();
   const closeSpanKm = mapHasStreets() ? SPAN_KM.block : SPAN_KM.town;
-  const [proposal, setProposal] = useState<Proposal | null>(null);
+  // A spot that the app suggested. It becomes the address's pin only once the customer confirms or moves it.
+  const [proposal, setProposal] = useState<Pin>();
   const [chosenArea, setChosenArea] = useState<CoveredArea>();
   const [aimed, aim] = useState<Camera | null>(placed && { center: placed, spanKm: closeSpanKm });
   const overview = useMemo(() => framingZones(zones ?? []), [zones]);
   const shownSpanKm = useRef(aimed?.spanKm ?? Infinity);
-  const pin = placed ?? proposal?.pin;
+  const pin = placed ?? proposal;
 
   function settle({ lat, lng }: Pin, pinSource: PinSource) {
     forget();
-    setProposal(null);
+    setProposal(undefined);
     onChange({ lat, lng, pinSource });
   }
 
@@ -51,12 +45,15 @@ export function usePinPlacing({ placed, onChange, zones }: PinPlacingOptions) {
     settle(at, mapHasStreets() && shownSpanKm.current <= STREETS_VISIBLE_KM ? "map" : "outline");
   }
 
-  function propose(next: Proposal, camera: Required<Camera>) {
+  function propose(spot: Pin) {
     onChange(null);
-    setProposal(next);
-    setChosenArea(next.area);
+    setProposal(spot);
+  }
+
+  function lookAt(camera: Required<Camera>, area?: CoveredArea) {
     shownSpanKm.current = camera.spanKm;
     aim(camera);
+    setChosenArea(area);
   }
 
   return {
@@ -67,22 +64,22 @@ export function usePinPlacing({ placed, onChange, zones }: PinPlacingOptions) {
     locationStatus: location.status,
     onZoom: (spanKm: number) => void (shownSpanKm.current = spanKm),
 
+    /** Resolves to whether the phone was found. */
     async placeAtPhone() {
       const fix = await locate();
-      if (!fix) return;
-      const roughKm = (fix.accuracyM ?? 0) > ROUGH_FIX_M ? (fix.accuracyM ?? 0) / 1000 : 0;
-      const camera = { center: fix.pin, spanKm: Math.max(closeSpanKm, 2 * roughKm) };
-      propose({ pin: fix.pin }, camera);
-      if (!roughKm) settle(fix.pin, "gps");
+      if (!fix) return false;
+      const doubtKm = (fix.accuracyM ?? 0) / 1000;
+      lookAt({ center: fix.pin, spanKm: Math.max(closeSpanKm, 2 * doubtKm) });
+      if (doubtKm > ROUGH_FIX_KM) propose(fix.pin);
+      else settle(fix.pin, "gps");
+      return true;
     },
 
     jumpTo(area: CoveredArea) {
       forget();
       const zone = zones?.find(({ id }) => id === area.id);
-      propose(
-        { pin: area.center, area },
-        zone ? framingZones([zone]) : { center: area.center, spanKm: SPAN_KM.town },
-      );
+      lookAt(zone ? framingZones([zone]) : { center: area.center, spanKm: SPAN_KM.town }, { ...area });
+      propose(area.center);
     },
 
     /** A tap or a drag. From far out it also moves in, so that the next one can be exact. */
@@ -105,5 +102,3 @@ export function usePinPlacing({ placed, onChange, zones }: PinPlacingOptions) {
     confirm: () => pin && settle(pin, "outline"),
   };
 }
-
-export type PinPlacing = ReturnType<typeof usePinPlacing>;

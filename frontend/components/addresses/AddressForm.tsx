@@ -94,6 +94,11 @@ export function AddressForm({ address, onSavedUncovered }: AddressFormProps) {
                 onChange={onChange}
                 missing={fieldState.invalid}
                 onJump={() => reveal("pin")}
+                onContact={
+                  address && !address.inCoverage
+                    ? () => navigation.navigate("Contact", { addressId: address.id })
+                    : undefined
+                }
               />
             )}
           />

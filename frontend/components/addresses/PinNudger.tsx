@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Collapsible } from "@/components/ui/Collapsible";
 import { IconButton } from "@/components/ui/IconButton";
 import { layout } from "@/components/ui/layout";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -22,7 +21,7 @@ export function PinNudger({ onNudge }: { onNudge: (offset: Offset) => void }) {
   const { t } = useTranslation("addresses");
   const [stepKm, setStepKm] = useState(0.5);
   return (
-    <Collapsible title={t("pin.nudge")}>
+    <>
       <View style={layout.row}>
         {MOVES.map(({ name, icon, north, east }) => (
           <IconButton
@@ -36,6 +35,6 @@ export function PinNudger({ onNudge }: { onNudge: (offset: Offset) => void }) {
         ))}
       </View>
       <SegmentedControl label={t("pin.step")} options={STEPS} value={stepKm} onChange={setStepKm} />
-    </Collapsible>
+    </>
   );
 }

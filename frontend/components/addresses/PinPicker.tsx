@@ -1,20 +1,21 @@
 import type { Pin } from "@gas-delivery/domain/geo";
-import { type Ref, useState } from "react";
+import { type Ref, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ZoneMap } from "@/components/map/ZoneMap";
 import { Button } from "@/components/ui/Button";
+import { Collapsible } from "@/components/ui/Collapsible";
 import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/spacing";
 import { usePinPlacing } from "@/hooks/usePinPlacing";
 import { useZones } from "@/hooks/useZones";
 import type { PlacedPin } from "@/lib/addressForm";
 
-import { AreaChooser } from "./AreaChooser";
-import { LocateButton } from "./LocateButton";
 import { PinNudger } from "./PinNudger";
+import { PinStart } from "./PinStart";
 import { PinStatus } from "./PinStatus";
 
 interface PinPickerProps {
@@ -22,24 +23,55 @@ interface PinPickerProps {
   onChange: (pin: PlacedPin | null) => void;
   /** The customer tried to save without a pin. */
   missing: boolean;
-  /** The map went somewhere else, so it should be on screen. */
+  /** The customer chose a place, so the map should be on screen. */
   onJump: () => void;
+  /** Offered while the pin is outside coverage. */
+  onContact?: () => void;
   /** Takes the focus when the pin is the form's first problem. */
-  ref?: Ref<View>;
+  ref?: Ref<{ focus: () => void }>;
 }
 
-export function PinPicker({ value, onChange, missing, onJump, ref }: PinPickerProps) {
+/** Starts with the ways to find a place. Once there is a pin they fold away, and leave the map and its verdict. */
+export function PinPicker({ value, onChange, missing, onJump, onContact, ref }: PinPickerProps) {
   const { t } = useTranslation("addresses");
   const zones = useZones().data;
   const placing = usePinPlacing({ placed: value, onChange, zones });
   const [dragged, setDragged] = useState<Pin | null>(null);
+  const [moreOpen, setMoreOpen] = useState(false);
+
+  // Choosing a place removes the control that was pressed, so the keyboard's focus is brought back here.
+  const picker = useRef<View>(null);
+  const focus = () => picker.current?.focus();
+  useImperativeHandle(ref, () => ({ focus }), []);
+  const showMap = useEffectEvent(onJump);
+  useEffect(() => {
+    if (placing.chosenArea) showMap();
+  }, [placing.chosenArea]);
+
+  const start = (
+    <PinStart
+      zones={zones}
+      status={placing.locationStatus}
+      onLocate={async () => (await placing.placeAtPhone()) && setMoreOpen(false)}
+      onChoose={(place) => {
+        placing.jumpTo(place);
+        setMoreOpen(false);
+        focus();
+      }}
+    />
+  );
 
   return (
-    <View ref={ref} tabIndex={-1} style={styles.picker}>
+    <View ref={picker} tabIndex={-1} style={styles.picker}>
       <Text variant="heading">{t("pin.heading")}</Text>
+      {!placing.pin && missing && (
+        <Notice tone="danger" title={t("pin.notPlaced")} message={t("pin.howToStart")} />
+      )}
+      {!placing.pin && start}
       <ZoneMap
         label={t("pin.map")}
         zones={zones}
+        landmark={placing.chosenArea}
         camera={placing.camera}
         pin={placing.pin}
         tentative={!value && !dragged}
@@ -54,32 +86,34 @@ export function PinPicker({ value, onChange, missing, onJump, ref }: PinPickerPr
           <Button
             icon="check"
             label={t("pin.confirm")}
-            onPress={placing.confirm}
+            onPress={() => {
+              placing.confirm();
+              focus();
+            }}
             style={[layout.floating, styles.confirm]}
           />
         )}
       </ZoneMap>
-      <PinStatus
-        pin={dragged ?? value}
-        proposal={placing.proposal}
-        landmark={placing.chosenArea}
-        zones={zones}
-        missing={missing}
-      />
-      {placing.pin && <PinNudger onNudge={placing.nudge} />}
-      <LocateButton status={placing.locationStatus} onPress={placing.placeAtPhone} />
-      <AreaChooser
-        zones={zones}
-        onChoose={(area) => {
-          placing.jumpTo(area);
-          onJump();
-        }}
-      />
+      {placing.pin && (
+        <>
+          <PinStatus
+            pin={dragged ?? value}
+            landmark={placing.chosenArea}
+            zones={zones}
+            missing={missing}
+            onContact={onContact}
+          />
+          <Collapsible title={t("pin.more")} open={moreOpen} onToggle={setMoreOpen}>
+            <PinNudger onNudge={placing.nudge} />
+            {start}
+          </Collapsible>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.sm, outlineWidth: 0 },
+  picker: { gap: space.md, outlineWidth: 0, outlineStyle: "solid" },
   confirm: { position: "absolute", bottom: space.sm, alignSelf: "center", maxWidth: "90%" },
 });

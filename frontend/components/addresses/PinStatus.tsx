@@ -7,18 +7,18 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/Notice";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import type { Proposal } from "@/hooks/usePinPlacing";
 import { compassPoint, formatDistance, offsetFrom } from "@/lib/map/geometry";
 import { mapHasStreets } from "@/lib/map/streets";
 
 interface PinStatusProps {
+  /** Null while the pin on the map is only a suggestion. */
   pin: Pin | null;
-  proposal: Proposal | null;
-  /** The place that the customer jumped to. */
+  /** The place that the customer chose; absent when the phone's location was used. */
   landmark: CoveredArea | undefined;
   /** Undefined until they have loaded. */
   zones: readonly Zone[] | undefined;
   missing: boolean;
+  onContact?: () => void;
 }
 
 type Words = TFunction<"addresses">;
@@ -30,23 +30,21 @@ const SAME_SPOT_KM = 0.01;
 export function PinStatus(props: PinStatusProps) {
   const { t } = useTranslation("addresses");
   const status = props.pin ? placedStatus(t, props.pin, props) : pendingStatus(t, props);
-  const hasNews = (props.pin ?? props.proposal) && status.tone !== "danger";
-  useAnnouncement(hasNews ? `${status.title}. ${status.message}` : undefined);
+  useAnnouncement(status.tone === "danger" ? undefined : `${status.title}. ${status.message}`);
   return <Notice {...status} />;
 }
 
-function pendingStatus(t: Words, { proposal, missing }: PinStatusProps): Status {
+function pendingStatus(t: Words, { landmark, missing }: PinStatusProps): Status {
   const look = { tone: missing ? "danger" : "info", icon: "map-marker-outline" } as const;
-  if (!proposal) return { ...look, title: t("pin.notPlaced"), message: t("pin.howToStart") };
-  if (!proposal.area) return { ...look, title: t("pin.notPlaced"), message: t("pin.rough") };
+  if (!landmark) return { ...look, title: t("pin.notPlaced"), message: t("pin.rough") };
   return {
     ...look,
-    title: t("pin.markIn", { place: proposal.area.name }),
+    title: t("pin.markIn", { place: landmark.name }),
     message: t(mapHasStreets() ? "pin.howToPlace" : "pin.howToPlaceRoughly"),
   };
 }
 
-function placedStatus(t: Words, pin: Pin, { zones, landmark }: PinStatusProps): Status {
+function placedStatus(t: Words, pin: Pin, { zones, landmark, onContact }: PinStatusProps): Status {
   if (!zones) return { icon: "map-marker", title: t("pin.unchecked"), message: t("pin.uncheckedDetail") };
   const zone = zoneAt(pin, zones);
   if (zone)
@@ -58,6 +56,7 @@ function placedStatus(t: Words, pin: Pin, { zones, landmark }: PinStatusProps): 
     icon: "map-marker-off-outline",
     title: t("uncovered"),
     message: [nearest && whereabouts(t, pin, nearest), t("pin.outsideDetail")].filter(Boolean).join(" "),
+    action: onContact && { label: t("pin.channels"), icon: "phone-outline", onPress: onContact },
   };
 }
 

@@ -8,8 +8,8 @@ import { layout } from "@/components/ui/layout";
 import { KM_PER_DEGREE } from "@/lib/map/geometry";
 
 import { LeafletMark } from "./LeafletMark";
-import { markBoxes, PinMark, StationMark, zoneLook, ZoneName } from "./MapMarks";
-import type { MapProps } from "./mapProps";
+import { markBoxes, PinMark, PlaceName, StationMark, zoneLook } from "./MapMarks";
+import { type MapProps, namedPlaces } from "./mapProps";
 import { ZoomButtons } from "./ZoomButtons";
 
 const OPTIONS = {
@@ -61,17 +61,8 @@ export function MapCanvas(props: MapProps) {
   );
 }
 
-function Layers({
-  map,
-  zones,
-  camera,
-  pin,
-  tentative,
-  stations,
-  onPlace,
-  onDrag,
-  onZoom,
-}: MapProps & { map: LeafletMap }) {
+function Layers({ map, ...props }: MapProps & { map: LeafletMap }) {
+  const { zones, camera, pin, tentative, stations, onPlace, onDrag, onZoom } = props;
   const clicked = useEffectEvent(({ latlng }: LeafletMouseEvent) => onPlace?.(latlng.wrap()));
   const zoomed = useEffectEvent(() => onZoom?.(spanKmOf(map)));
   useEffect(() => {
@@ -96,9 +87,9 @@ function Layers({
 
   return (
     <>
-      {zones.map((zone) => (
-        <LeafletMark key={zone.id} map={map} at={zone.center} box={markBoxes.zoneName}>
-          <ZoneName name={zone.name} />
+      {namedPlaces(props).map(({ id, name, center }) => (
+        <LeafletMark key={id} map={map} at={center} box={markBoxes.name}>
+          <PlaceName name={name} />
         </LeafletMark>
       ))}
       {stations?.map((station) => (

@@ -18,7 +18,7 @@ export interface MarkBox {
 export const markBoxes = {
   pin: { width: touchTarget, height: touchTarget, x: touchTarget / 2, y: touchTarget - 3 },
   station: { width: 28, height: 28, x: 14, y: 14 },
-  zoneName: { width: 180, height: 48, x: 90, y: -space.xs },
+  name: { width: 180, height: 48, x: 90, y: -space.xs },
 } satisfies Record<string, MarkBox>;
 
 export function PinMark({ tentative }: { tentative?: boolean }) {
@@ -41,7 +41,7 @@ export function StationMark() {
   );
 }
 
-export function ZoneName({ name }: { name: string }) {
+export function PlaceName({ name }: { name: string }) {
   return (
     <Text variant="label" tone="brand" align="center" numberOfLines={2} allowFontScaling={false}>
       {name}

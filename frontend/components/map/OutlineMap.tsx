@@ -6,8 +6,8 @@ import Svg, { Path } from "react-native-svg";
 import { layout } from "@/components/ui/layout";
 import { offsetFrom, ringsOf, shifted, SPAN_KM } from "@/lib/map/geometry";
 
-import { type MarkBox, markBoxes, PinMark, StationMark, zoneLook, ZoneName } from "./MapMarks";
-import type { MapProps } from "./mapProps";
+import { type MarkBox, markBoxes, PinMark, PlaceName, StationMark, zoneLook } from "./MapMarks";
+import { type MapProps, namedPlaces } from "./mapProps";
 import { ZoomButtons } from "./ZoomButtons";
 
 interface Point {
@@ -21,22 +21,13 @@ const fingerOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
 });
 
 /** The zones drawn by the app itself, for Android builds that have no Google key. It zooms around the pin. */
-export function OutlineMap({
-  label,
-  zones,
-  camera,
-  pin,
-  tentative,
-  stations,
-  onPlace,
-  onDrag,
-  onZoom,
-}: MapProps) {
+export function OutlineMap(props: MapProps) {
+  const { label, zones, camera, pin, tentative, stations, onPlace, onDrag, onZoom } = props;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [view, setView] = useState({ camera, center: camera.center, spanKm: camera.spanKm ?? SPAN_KM.town });
   if (view.camera !== camera)
     setView({ camera, center: camera.center, spanKm: camera.spanKm ?? view.spanKm });
-  useEffect(() => onZoom?.(view.spanKm), [onZoom, view.spanKm]);
+  useEffect(() => void onZoom?.(view.spanKm), [onZoom, view.spanKm]);
   const [drag, setDrag] = useState<{ from: Point; pin: Pin } | null>(null);
 
   const pointsPerKm = Math.max(1, Math.min(size.width, size.height)) / view.spanKm;
@@ -110,9 +101,9 @@ export function OutlineMap({
             ))}
           </Svg>
         </Pressable>
-        {zones.map((zone) => (
-          <Mark key={zone.id} at={pointOf(zone.center)} box={markBoxes.zoneName}>
-            <ZoneName name={zone.name} />
+        {namedPlaces(props).map(({ id, name, center }) => (
+          <Mark key={id} at={pointOf(center)} box={markBoxes.name}>
+            <PlaceName name={name} />
           </Mark>
         ))}
         {stations?.map((station) => (

@@ -1,5 +1,5 @@
 import type { Pin } from "@gas-delivery/domain/geo";
-import type { Zone } from "@gas-delivery/domain/schemas/zone";
+import type { CoveredArea, Zone } from "@gas-delivery/domain/schemas/zone";
 
 import type { Camera } from "@/lib/map/geometry";
 
@@ -8,6 +8,8 @@ export interface MapProps {
   /** The accessible name. */
   label: string;
   zones: readonly Zone[];
+  /** A place to name, besides the zones, on a map that has no names of its own. */
+  landmark?: CoveredArea;
   /** The map moves whenever this is a new object. */
   camera: Camera;
   pin?: Pin;
@@ -20,3 +22,6 @@ export interface MapProps {
   onDrag?: (pin: Pin) => void;
   onZoom?: (spanKm: number) => void;
 }
+
+export const namedPlaces = ({ zones, landmark }: MapProps): readonly CoveredArea[] =>
+  landmark && !zones.some(({ id }) => id === landmark.id) ? [...zones, landmark] : zones;

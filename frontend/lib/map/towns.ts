@@ -73,11 +73,11 @@ const plain = (text: string) =>
     .toLowerCase();
 
 /** The towns whose name or state has each typed word at the start of one of its own, accents and case aside. */
-export function findTowns(typed: string): (CoveredArea & { state: string })[] {
+export function findTowns(typed: string): CoveredArea[] {
   const words = plain(typed).match(/[a-z]+/g);
   if (!words) return [];
   const holdsWords = (text: string) => words.every((word) => ` ${plain(text)}`.includes(` ${word}`));
   return TOWNS.filter(([name, state]) => holdsWords(`${name} ${state}`))
     .sort(([a], [b]) => Number(holdsWords(b)) - Number(holdsWords(a)))
-    .map(([name, state, lat, lng]) => ({ id: name, name, state, center: { lat, lng } }));
+    .map(([name, , lat, lng]) => ({ id: `town:${name}`, name, center: { lat, lng } }));
 }

@@ -6,7 +6,7 @@ export const en = {
   byName: "Stations by name",
   reason: {
     locating: "Looking for your phone's location…",
-    denied: "Allow location in your settings to see which is nearest to you now.",
+    denied: "Allow location in your settings to sort from where you are.",
     unavailable: "We couldn't find your phone's location.",
   },
   locate: "Use my location",
@@ -23,7 +23,7 @@ export const es: typeof en = {
   byName: "Estaciones por nombre",
   reason: {
     locating: "Buscando la ubicación de tu teléfono…",
-    denied: "Permite la ubicación en tus ajustes para ver cuál te queda más cerca ahora.",
+    denied: "Permite la ubicación en tus ajustes para medir desde donde estás.",
     unavailable: "No encontramos la ubicación de tu teléfono.",
   },
   locate: "Usar mi ubicación",
