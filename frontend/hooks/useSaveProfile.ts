@@ -1,13 +1,13 @@
 import type { Home } from "@gas-delivery/domain/schemas/home";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
-import { updateProfile } from "@/lib/api/account";
+import { changeProfile } from "@/lib/api/account";
 import { queryKeys } from "@/lib/queryKeys";
 
 export function useSaveProfile() {
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: updateProfile,
+    mutationFn: changeProfile,
     async onSuccess(user) {
       // A reply already on its way would bring the old profile back.
       await queries.cancelQueries({ queryKey: queryKeys.home });

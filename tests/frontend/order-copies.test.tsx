@@ -5,7 +5,7 @@ import { act, renderHook, waitFor } from "@testing-library/react-native";
 import fc from "fast-check";
 
 import { useOrder } from "@/hooks/useOrder";
-import { useOrders } from "@/hooks/useOrders";
+import { useOrderList } from "@/hooks/useOrderList";
 import { fetchOrder, fetchOrders } from "@/lib/api/orders";
 import { recordOrderChange } from "@/lib/orderCache";
 import { deliveredBill, orderedBill } from "@/lib/orders/bill";
@@ -61,7 +61,7 @@ describe("an older copy never replaces a newer one", () => {
 
   test("when Home still holds as open what the list shows delivered, with no page fetched again", async () => {
     jest.mocked(fetchOrders).mockResolvedValue({ items: [confirmed], nextCursor: null });
-    const { queries, result } = mount(useOrders, [[queryKeys.home, { openOrders: [enRoute] }]]);
+    const { queries, result } = mount(useOrderList, [[queryKeys.home, { openOrders: [enRoute] }]]);
     await waitFor(() => expect(result.current.past.data).toBeDefined());
     expect(result.current.active).toEqual([enRoute]);
 

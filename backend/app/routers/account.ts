@@ -3,7 +3,7 @@ import { networkAddressOf } from "../http/request-limit";
 import { noContent, type Router } from "../http/router";
 import { deleteAccount } from "../services/accounts/deletion";
 import { changePassword } from "../services/accounts/password-change";
-import { updateProfile } from "../services/accounts/profile";
+import { changeProfile } from "../services/accounts/profile";
 import { presentUser } from "../services/accounts/users";
 
 export const accountRouter: Router = (app, ctx) => {
@@ -22,7 +22,7 @@ export const accountRouter: Router = (app, ctx) => {
       config: { access: "customer" },
       schema: { summary: "Change the name or the phone", body: profilePatch, response: { 200: userSchema } },
     },
-    ({ caller, body }) => updateProfile(ctx, caller.user.id, body),
+    ({ caller, body }) => changeProfile(ctx, caller.user.id, body),
   );
 
   app.delete(

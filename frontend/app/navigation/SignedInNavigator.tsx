@@ -5,7 +5,7 @@ import { lazyComponent } from "@/components/shell/lazyComponent";
 import { OfflineFrame } from "@/components/shell/OfflineFrame";
 import { colors } from "@/constants/colors";
 
-import { ChangePasswordScreen } from "../account/ChangePasswordScreen";
+import { PasswordScreen } from "../account/PasswordScreen";
 import { DeleteAccountScreen } from "../account/DeleteAccountScreen";
 import { ProfileScreen } from "../account/ProfileScreen";
 import { AddressEditorScreen } from "../addresses/AddressEditorScreen";
@@ -44,7 +44,7 @@ export function SignedInNavigator() {
             contentStyle: { backgroundColor: colors.transparent },
           }}
         />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="ChangePassword" component={PasswordScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />

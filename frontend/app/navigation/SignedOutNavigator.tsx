@@ -1,5 +1,5 @@
 import { ForgotPasswordScreen } from "../account/ForgotPasswordScreen";
-import { WelcomeScreen } from "../account/WelcomeScreen";
+import { SignInScreen } from "../account/SignInScreen";
 import { ContactScreen } from "../referral/ContactScreen";
 import { signedOutLinking } from "./linking";
 import { NavigationRoot } from "./NavigationRoot";
@@ -9,7 +9,7 @@ export function SignedOutNavigator() {
   return (
     <NavigationRoot linking={signedOutLinking}>
       <Stack.Navigator screenOptions={useStackOptions()}>
-        <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+        <Stack.Screen name="Welcome" component={SignInScreen} options={{ headerShown: false }} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         <Stack.Screen name="Contact" component={ContactScreen} />
       </Stack.Navigator>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { TabBar } from "@/components/shell/TabBar";
 import type { IconName } from "@/components/ui/Icon";
 
-import { AccountScreen } from "../account/AccountScreen";
+import { SettingsScreen } from "../account/SettingsScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { OrdersScreen } from "../orders/OrdersScreen";
 import { PointsScreen } from "../points/PointsScreen";
@@ -16,7 +16,7 @@ const tabs = [
   { name: "Home", icon: "home-outline", component: HomeScreen },
   { name: "Orders", icon: "clipboard-text-outline", component: OrdersScreen },
   { name: "Points", icon: "star-outline", component: PointsScreen },
-  { name: "Account", icon: "account-outline", component: AccountScreen },
+  { name: "Account", icon: "account-outline", component: SettingsScreen },
 ] as const satisfies { name: keyof TabRoutes; icon: IconName; component: unknown }[];
 
 export function TabNavigator() {

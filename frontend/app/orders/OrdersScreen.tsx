@@ -8,13 +8,13 @@ import { LastUpdated } from "@/components/shell/LastUpdated";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionCaption } from "@/components/ui/SectionCaption";
-import { useOrders } from "@/hooks/useOrders";
+import { useOrderList } from "@/hooks/useOrderList";
 
 const renderPast = (order: Order) => <PastOrderRow order={order} />;
 
 export function OrdersScreen() {
   const { t } = useTranslation(["orders", "shell"]);
-  const { active, scheduled, past, refresh } = useOrders();
+  const { active, scheduled, past, refresh } = useOrderList();
   const hasOpen = active.length + scheduled.length > 0;
   const hasPast = past.data?.pages.some((page) => page.items.length > 0);
 

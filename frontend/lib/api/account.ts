@@ -17,7 +17,7 @@ export const logIn = (body: Credentials) => api.post("/auth/login", sessionSchem
 export const logOut = (refreshToken: string) =>
   api.send("POST", "/auth/logout", { body: { refreshToken }, anonymous: true });
 
-export const updateProfile = (body: ProfilePatch) => api.patch("/account", userSchema, { body });
+export const changeProfile = (body: ProfilePatch) => api.patch("/account", userSchema, { body });
 
 export const changePassword = (body: PasswordChange) => api.send("POST", "/account/password", { body });
 

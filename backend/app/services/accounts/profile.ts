@@ -5,7 +5,7 @@ import { users } from "../../db/schema/accounts";
 import { invalidField } from "../../lib/refusal";
 import { lockCaller, presentUser } from "./users";
 
-export function updateProfile(ctx: Context, userId: string, patch: ProfilePatch): Promise<User> {
+export function changeProfile(ctx: Context, userId: string, patch: ProfilePatch): Promise<User> {
   return ctx.db.transaction(async (tx) => {
     const user = await lockCaller(tx, userId);
     for (const field of ["name", "phone"] as const) {

@@ -37,7 +37,7 @@ function ScreenRow({ to, ...look }: ScreenRowProps) {
   return <ListRow {...look} title={t(`titles.${to}`)} onPress={() => navigation.navigate(to)} />;
 }
 
-export function AccountScreen() {
+export function SettingsScreen() {
   const { t } = useTranslation(["account", "shell"]);
   const navigation = useNavigation();
   const home = useHome().data;

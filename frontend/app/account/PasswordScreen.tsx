@@ -14,7 +14,7 @@ import { showToast } from "@/lib/stores/toast";
 
 import type { ScreenProps } from "../navigation/routes";
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
+export function PasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
   const { t } = useTranslation(["account", "shell", "ui"]);
   const change = useChangePassword();
   const form = useSchemaForm(passwordChangeInput, { currentPassword: "", newPassword: "" });

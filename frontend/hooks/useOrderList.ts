@@ -17,7 +17,7 @@ const setOpenApart = ({ pages, pageParams }: InfiniteData<Page<Order>>) => ({
 });
 
 /** Every open order, and the past ones by pages. Home knows the open ones that the pages have not reached. */
-export function useOrders() {
+export function useOrderList() {
   const home = useHome();
   const past = useInfiniteQuery({
     queryKey: queryKeys.orders,

@@ -23,7 +23,7 @@ import { useRegister, useSignIn } from "@/hooks/useSession";
 import { SignedIn } from "../navigation/bundles";
 import type { ScreenProps } from "../navigation/routes";
 
-export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+export function SignInScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
   const config = useConfig().data;
   const online = useOnline();

@@ -17,7 +17,7 @@ import { errorMessage } from "@/lib/errors";
 
 import type { ScreenProps } from "../navigation/routes";
 
-export function NewOrderScreen() {
+export function OrderSheetScreen() {
   const { t } = useTranslation(["shell", "home"]);
   const { params } = useRoute<ScreenProps<"NewOrder">["route"]>();
   const navigation = useNavigation<ScreenProps<"NewOrder">["navigation"]>();
