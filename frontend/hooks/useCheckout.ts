@@ -1,3 +1,4 @@
+import { isOpen } from "@gas-delivery/domain/order-status";
 import type { Order, OrderInput } from "@gas-delivery/domain/schemas/order";
 import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
@@ -7,6 +8,7 @@ import { refusalOf } from "@/lib/errors";
 import { recordOrderChange } from "@/lib/orderCache";
 import type { Draft } from "@/lib/ordering/draft";
 import { placeOrder } from "@/lib/ordering/place";
+import { foundNews } from "@/lib/ordering/wording";
 import { queryKeys } from "@/lib/queryKeys";
 import { showToast } from "@/lib/stores/toast";
 
@@ -28,15 +30,15 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
   const payment = useCardPayment();
   const isPlacing = useIsMutating({ mutationKey: PLACING }) > 0;
 
-  const isOpen = useRef(true);
+  const isShowing = useRef(true);
   useEffect(() => {
-    isOpen.current = true;
-    return () => void (isOpen.current = false);
+    isShowing.current = true;
+    return () => void (isShowing.current = false);
   }, []);
   function finish(order: Order, news?: string) {
     if (news) showToast({ message: news, tone: "info" });
-    if (isOpen.current) onOrder(order);
-    isOpen.current = false;
+    if (isShowing.current) onOrder(order);
+    isShowing.current = false;
   }
 
   const placing = useMutation({
@@ -48,21 +50,22 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
       const { number } = order;
       const needsPaying = order.status === "pending_payment";
       if (from === "earlier") finish(order, t("lost.foundAsSent", { number }));
-      else if (!isOpen.current) finish(order, t(needsPaying ? "awaitsPayment" : "placed", { number }));
+      else if (!isOpen(order.status)) finish(order, foundNews(order));
+      else if (!isShowing.current) finish(order, t(needsPaying ? "awaitsPayment" : "placed", { number }));
       else if (needsPaying) void payment.pay(order.id);
       else finish(order);
     },
     async onError(error) {
       const refusal = refusalOf(error);
       if (!refusal) return;
-      if (!isOpen.current)
+      if (!isShowing.current)
         showToast({ message: t("notPlaced", { reason: refusal.message }), tone: "danger" });
       // The sheet judged the order by older facts than the server's.
       await queries.invalidateQueries({ queryKey: queryKeys.home });
     },
   });
 
-  const lost = useLostOrder(active, (order) => finish(order, t("lost.found", { number: order.number })));
+  const lost = useLostOrder(active, (order) => finish(order, foundNews(order)));
   useUnpaidOrder(active && unpaidOrderId !== null && !isPlacing, finish);
 
   return {
@@ -72,8 +75,9 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
       placing.mutate({ draft, request });
     },
     continueToPayment: () => void (unpaidOrderId && payment.pay(unpaidOrderId)),
-    /** The server's reason for refusing the last Confirm, with the draft that it refused. */
-    refused: placing.variables && { draft: placing.variables.draft, refusal: refusalOf(placing.error) },
+    /** The draft of the last Confirm, and the server's reason if it refused it. */
+    sentDraft: placing.variables?.draft,
+    refusal: refusalOf(placing.error),
     isPlacing,
     lost,
     payment,

@@ -34,6 +34,8 @@ export function HomeScreen() {
 
   const zone = address?.zone;
   const isReferred = address !== undefined && !zone?.price;
+  // An order that is still coming to this address matters more than how to place the next.
+  const referralFirst = isReferred && !home.openOrders.some(({ addressId }) => addressId === address.id);
   const orderGas = (
     <Button
       icon="fire"
@@ -76,19 +78,20 @@ export function HomeScreen() {
         <PriceCard zoneName={zone.name} price={zone.price}>
           <NextOrderLine home={home} address={address} />
           {orderGas}
-          {!online && (
-            <>
-              <Text variant="detail">{t("offline")}</Text>
-              <ChannelList address={address} />
-            </>
-          )}
         </PriceCard>
       )}
-      {openOrders}
+      {!referralFirst && openOrders}
       {isReferred && (
         <>
           <ReferralNotice address={address} onChooseAddress={selectAddress} />
           {orderGas}
+        </>
+      )}
+      {referralFirst && openOrders}
+      {!online && !isReferred && (
+        <>
+          <Text variant="caption">{t("offline")}</Text>
+          <ChannelList address={address} />
         </>
       )}
       <PointsCard

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { useLostOrder, useUnpaidOrder } from "@/hooks/useUnsettledOrder";
 import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
+import { foundNews } from "@/lib/ordering/wording";
 import { showToast } from "@/lib/stores/toast";
 
 /** Follows up an order whose reply was lost or whose card was left unpaid, once the sheet is no longer doing so. */
@@ -14,11 +15,11 @@ export function UnsettledOrder() {
   const isStillWanted = useDraftStore((saved) => unfinishedDraft(saved)?.id === saved.attempt?.draftId);
 
   useUnpaidOrder(active);
-  const lost = useLostOrder(active, ({ id, number }) =>
+  const lost = useLostOrder(active, (order) =>
     showToast({
-      tone: "good",
-      message: t("ordering:lost.found", { number }),
-      onPress: () => navigation.navigate("OrderDetail", { orderId: id }),
+      tone: "info",
+      message: foundNews(order),
+      onPress: () => navigation.navigate("OrderDetail", { orderId: order.id }),
     }),
   );
 

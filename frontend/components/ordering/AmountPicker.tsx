@@ -44,6 +44,7 @@ export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }
         onChangeText={(text) => onChange({ mode, typed: { ...draft.typed, [mode]: text } })}
         onStep={(delta) => onChange((current) => stepAmount(current, delta, supply))}
         steps={STEPS[mode]}
+        wraps={cramped}
         {...stepsPossible(draft, supply)}
         hint={error ? undefined : amountHint(review)}
         error={cramped ? undefined : error}

@@ -15,9 +15,9 @@ interface CheckoutNoticeProps {
 /** The one thing to know about the last Confirm, most pressing first. */
 export function CheckoutNotice({ checkout, draft, hasUnpaidOrder, changedTerms }: CheckoutNoticeProps) {
   const { t } = useTranslation("ordering");
-  const { payment, lost, refused } = checkout;
+  const { payment, lost } = checkout;
   // A refusal is about the draft that was sent, so any change answers it.
-  const refusal = refused?.draft === draft ? refused.refusal : null;
+  const refusal = checkout.sentDraft === draft ? checkout.refusal : null;
 
   if (checkout.isPlacing) return null;
   if (payment.isPaying) return <Notice icon="credit-card-outline" message={t("payment.waiting")} />;

@@ -23,7 +23,7 @@ export const InvoiceSwitch = memo(function InvoiceSwitch({ profiles, chosen, onC
     onChange({ wantsInvoice, taxProfileId: wantsInvoice ? (profiles[0]?.id ?? null) : null });
     if (profiles.length === 0) navigation.navigate("TaxProfileEditor");
   }
-  const named = chosen && !hasChoice ? `${chosen.legalName} · ${chosen.rfc}` : undefined;
+  const named = chosen && !hasChoice ? `RFC ${chosen.rfc}` : undefined;
   return (
     <>
       <SwitchRow

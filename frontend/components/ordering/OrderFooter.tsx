@@ -42,7 +42,7 @@ export function OrderFooter({
   const { quote, request } = review;
   const error = (cramped ? amountError(review) : undefined) ?? scheduleError(review);
   // Once the draft is changed, the unpaid order is no longer what the customer wants to pay.
-  const continues = checkout.payment.isBlocked && checkout.refused?.draft === draft;
+  const continues = checkout.payment.isBlocked && checkout.sentDraft === draft;
 
   function confirm() {
     if (!request) return;

@@ -61,6 +61,9 @@ export function Sheet({ label, active, onClosed, children }: SheetProps) {
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           enablePanDownToClose
+          // Room to overdrag is hidden overflow, which a browser scrolls into view when the focus moves.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBehavior="extend"
           handleComponent={Handle}
           backgroundComponent={null}

@@ -10,7 +10,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { radius, space } from "@/constants/spacing";
+import { colors } from "@/constants/colors";
+import { radius, space, stroke } from "@/constants/spacing";
 
 import { CloseSheet } from "./Sheet";
 
@@ -67,7 +68,14 @@ export const SheetHeader = memo(function SheetHeader({
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", paddingLeft: space.lg, paddingRight: space.xs },
-  words: { flex: 1, justifyContent: "center", borderRadius: radius.control },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderBottomWidth: stroke.thin,
+    borderBottomColor: colors.hairline,
+  },
+  words: { flex: 1, paddingBottom: space.xs, justifyContent: "center", borderRadius: radius.control },
   name: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

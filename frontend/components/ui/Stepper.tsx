@@ -21,6 +21,8 @@ interface StepperProps extends Omit<InputProps, "children"> {
   onStep: (delta: number) => void;
   /** Smallest first; each gets a minus button on the left and a plus button on the right. */
   steps?: readonly number[];
+  /** Lets buttons drop to a second line, for large text that a browser does not report. */
+  wraps?: boolean;
   canDecrease?: boolean;
   canIncrease?: boolean;
   hint?: string;
@@ -34,6 +36,7 @@ export function Stepper({
   value,
   onStep,
   steps = [10, 50],
+  wraps = false,
   canDecrease = true,
   canIncrease = true,
   hint,
@@ -65,7 +68,7 @@ export function Stepper({
         {label}
       </Text>
       {stacked && input}
-      <View style={[styles.controls, stacked && styles.wrapping]}>
+      <View style={[styles.controls, (stacked || wraps) && styles.wrapping]}>
         {[...steps].reverse().map((step) => (
           <StepButton key={step} delta={-step} onStep={onStep} disabled={!canDecrease} />
         ))}

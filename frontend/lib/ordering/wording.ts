@@ -1,12 +1,8 @@
 import { MAX_LITERS, MIN_LITERS, SAFE_FILL_PERCENT } from "@gas-delivery/domain/liters";
 import { messageFor } from "@gas-delivery/domain/messages";
 import { formatCount, formatPesos } from "@gas-delivery/domain/money";
-import {
-  type DeliveryWindow,
-  MAX_DAYS_AHEAD,
-  MAX_SCHEDULED_ORDERS,
-  windowTimes,
-} from "@gas-delivery/domain/schedule";
+import { type DeliveryWindow, MAX_DAYS_AHEAD, MAX_SCHEDULED_ORDERS } from "@gas-delivery/domain/schedule";
+import type { Order } from "@gas-delivery/domain/schemas/order";
 
 import { currentLanguage, i18n } from "@/lib/i18n";
 
@@ -52,10 +48,13 @@ export function scheduleError({ scheduleProblem }: Review): string | undefined {
   return messageFor(scheduleProblem, currentLanguage(), { max });
 }
 
-/** "08:00–12:00" */
-export function windowLabel(window: DeliveryWindow) {
-  const { start, end } = windowTimes(window);
-  return `${start}–${end}`;
+/** "08–12 h" */
+export const windowLabel = (window: DeliveryWindow) => `${window.replace("-", "–")} h`;
+
+/** The news of an order that turns up after its reply was lost. */
+export function foundNews({ status, number }: Order) {
+  if (status === "pending_payment") return i18n.t("ordering:awaitsPayment", { number });
+  return i18n.t(status === "cancelled" ? "ordering:lost.foundCancelled" : "ordering:lost.found", { number });
 }
 
 /** What an i18next plural needs to show a count with its thousands grouped. */

@@ -8,7 +8,7 @@ export const en = {
   unfinishedPlain: "You have an unfinished order",
   methods: { cash: "cash", terminal: "terminal", card: "card" },
   notPlaced: "Your last order didn't reach us. Open it to confirm again.",
-  offline: "Ordering in the app needs a connection, but you can still reach us:",
+  offline: "No connection? Order by phone",
   moreOrders_one: "{{count}} more open order",
   moreOrders_other: "{{count}} more open orders",
   points: {
@@ -37,7 +37,7 @@ export const es: typeof en = {
   unfinishedPlain: "Tienes un pedido sin terminar",
   methods: { cash: "efectivo", terminal: "terminal", card: "tarjeta" },
   notPlaced: "Tu último pedido no nos llegó. Ábrelo para confirmar de nuevo.",
-  offline: "Para pedir en la app necesitas conexión, pero aún puedes contactarnos:",
+  offline: "¿Sin conexión? Pide por teléfono",
   moreOrders_one: "{{count}} pedido abierto más",
   moreOrders_other: "{{count}} pedidos abiertos más",
   points: {
