@@ -33,6 +33,8 @@ export function explainIssue(issue: z.core.$ZodIssue): [MessageKey, MessageValue
       return [issue.origin === "string" ? "too_long" : "too_big", { max: Number(issue.maximum) }];
     case "invalid_value":
       return ["wrong_choice", { choices: issue.values.join(", ") }];
+    case "unrecognized_keys":
+      return ["unknown_field"];
     case "invalid_type":
       return [/received (undefined|null)$/.test(issue.message) ? "required" : "wrong_value"];
     default:

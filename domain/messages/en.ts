@@ -38,6 +38,7 @@ export const en = {
   // Problems with one field.
   required: "This is required.",
   wrong_value: "This value is not valid.",
+  unknown_field: "This request has no such field.",
   wrong_choice: "Choose one of: {choices}.",
   too_short: "Use at least {min} characters.",
   too_long: "Use at most {max} characters.",

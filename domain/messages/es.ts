@@ -38,6 +38,7 @@ export const es: typeof en = {
 
   required: "Este dato es obligatorio.",
   wrong_value: "Este valor no es válido.",
+  unknown_field: "Esta solicitud no lleva ese campo.",
   wrong_choice: "Elige uno de estos: {choices}.",
   too_short: "Usa al menos {min} caracteres.",
   too_long: "Usa como máximo {max} caracteres.",

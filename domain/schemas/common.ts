@@ -37,7 +37,8 @@ export const longitude = z.number().min(-180).max(180);
 export const blankIsAbsent = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((value) => (value === "" ? undefined : value), schema);
 
-export const dryRunQuery = z.object({ dryRun: z.stringbool().default(false) });
+/** Strict, so that a misspelt dry run is not carried out for real. */
+export const dryRunQuery = z.strictObject({ dryRun: z.stringbool().default(false) });
 
 export const pageQuery = z.object({
   cursor: z

@@ -27,7 +27,8 @@ export const orderChangeSchema = z.object({
 });
 export type OrderChange = z.infer<typeof orderChangeSchema>;
 
-export const statusReportInput = z.object({
+/** Strict, since a misspelt or misplaced field would otherwise bill the liters ordered, for good. */
+export const statusReportInput = z.strictObject({
   status: z.enum(ORDER_STATUSES),
   litersDelivered: z.number().int(problem("whole_liters")).min(1).max(MAX_LITERS).nullish(),
   confirmExcess: z.boolean().nullish(),

@@ -101,6 +101,20 @@ describe("a status report", () => {
     },
   );
 
+  test.each([
+    ["", { liters: 80 }, "liters"],
+    ["", { dryRun: true }, "dryRun"],
+    ["?dryrun=true", {}, "dryrun"],
+  ])("with a field that it lacks (%s %j) delivers nothing", async (query, fields, field) => {
+    const { customer, order } = await placed();
+    const call = backoffice.post(`/backoffice/orders/${order.id}/status${query}`, {
+      status: "delivered",
+      ...fields,
+    });
+    expect(await refusalOf(call)).toMatchObject({ code: "invalid_input", field });
+    expect(await customer.getOrder(order.id)).toEqual(order);
+  });
+
   test("takes 120% as it is, and more once confirmed", async () => {
     const { customer, order } = await placed();
     expect((await backend.deliver(order.id, { litersDelivered: 120 })).finalTotal).toBe("1200.00");

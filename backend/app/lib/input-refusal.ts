@@ -7,5 +7,6 @@ export function refusalFor(error: z.ZodError, whole: string): Refusal {
   const [issue] = error.issues;
   if (!issue) return new Refusal("invalid_input", { field: whole });
   const [message, values] = explainIssue(issue);
-  return new Refusal("invalid_input", { field: issue.path.join(".") || whole, message, values });
+  const path = issue.code === "unrecognized_keys" ? [...issue.path, issue.keys[0]] : issue.path;
+  return new Refusal("invalid_input", { field: path.join(".") || whole, message, values });
 }
