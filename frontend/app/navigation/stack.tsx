@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { type NavigationState, useNavigation } from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -14,10 +14,28 @@ import type { Routes } from "./routes";
 
 export const Stack = createNativeStackNavigator<Routes>();
 
+interface StackEntry {
+  route: { key: string; name: keyof Routes };
+  navigation: { getState(): NavigationState };
+}
+
+function coversOrderSheet({ route, navigation }: StackEntry) {
+  const { routes } = navigation.getState();
+  const place = routes.findIndex(({ key }) => key === route.key);
+  return routes.some(({ name }, index) => index < place && name === "NewOrder");
+}
+
+// Left alone, iOS shows whatever follows a modal as a system sheet: with no back button, and over the
+// app's toasts, banner and dialogs.
+const overOrderSheet: NativeStackNavigationOptions = {
+  presentation: "containedModal",
+  headerLeft: () => <BackButton />,
+};
+
 /** The header that every stack screen gets, titled after its route. */
 export function useStackOptions() {
   const { t } = useTranslation();
-  return ({ route }: { route: { name: keyof Routes } }): NativeStackNavigationOptions => ({
+  return ({ route, navigation }: StackEntry): NativeStackNavigationOptions => ({
     title: route.name === "Tabs" ? undefined : t(`titles.${route.name}`),
     headerTintColor: colors.brandText,
     headerTitleStyle: { fontFamily: fonts.bold, fontSize: textStyles.heading.fontSize, color: colors.text },
@@ -25,6 +43,7 @@ export function useStackOptions() {
     headerBackTitle: t("back"),
     // Phones draw their own; the library's web button is small and speaks only English.
     headerLeft: Platform.select({ web: () => <BackButton /> }),
+    ...(Platform.OS === "ios" && coversOrderSheet({ route, navigation }) && overOrderSheet),
   });
 }
 
