@@ -44,7 +44,9 @@ async function eraseOthersAndLoad(prefix: string) {
   const keys = await AsyncStorage.getAllKeys();
   const others = keys.filter((key) => key.startsWith(ACCOUNTS) && !key.startsWith(prefix));
   if (others.length > 0) await AsyncStorage.multiRemove(others);
-  return AsyncStorage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+  // One by one, so that a value that cannot be read costs no other.
+  const own = keys.filter((key) => key.startsWith(prefix));
+  return (await Promise.all(own.map((key) => AsyncStorage.multiGet([key]).catch(startEmpty)))).flat();
 }
 
 function startEmpty(error: unknown) {

@@ -6,16 +6,10 @@ import type { AccountStorage } from "./accountStorage";
 
 /** Raise this when a saved reply changes shape: older caches are then discarded. */
 const CACHE_VERSION = "1";
-const SAVED_RESOURCES = new Set<unknown>([
-  "config",
-  "home",
-  "zones",
-  "orders",
-  "order",
-  "points",
-  "conversation",
-  "messages",
-]);
+/** The most needed first, since what does not fit is left out. */
+const SAVED_RESOURCES: unknown[] = ["config", "home", "orders", "points", "messages", "order", "zones"];
+/** Android cannot read back a value over 2 MB, a character takes up to 3 bytes, and one zone may hold 5 MB. */
+const MAX_SAVED_CHARACTERS = 650_000;
 const MAX_SAVED_ORDERS = 30;
 
 /** One account's query client, and how it is saved for use offline. */
@@ -46,12 +40,15 @@ export function createQueryCache(storage: AccountStorage): PersistQueryClientPro
 
 /** A query whose last refresh failed still has its data, and offline that is the data to keep. */
 const isWorthSaving = ({ queryKey, state }: Query) =>
-  state.data !== undefined && SAVED_RESOURCES.has(queryKey[0]);
+  state.data !== undefined && SAVED_RESOURCES.includes(queryKey[0]);
+
+const rankOf = ({ queryKey }: Pick<Query, "queryKey">) => SAVED_RESOURCES.indexOf(queryKey[0]);
 
 function serialize(saved: PersistedClient): string {
   let orders = 0;
+  let characters = 0;
   const queries = [...saved.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter(({ queryKey }) => queryKey[0] !== "order" || ++orders <= MAX_SAVED_ORDERS)
     .map(({ promise, state, ...query }) => ({
       ...query,
@@ -64,7 +61,8 @@ function serialize(saved: PersistedClient): string {
         // Whatever happened while the app was closed is unknown, so saved data is shown and fetched again.
         isInvalidated: true,
       },
-    }));
+    }))
+    .filter((query) => (characters += JSON.stringify(query).length) <= MAX_SAVED_CHARACTERS);
   return JSON.stringify({ ...saved, clientState: { ...saved.clientState, queries } });
 }
 

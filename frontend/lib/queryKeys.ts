@@ -1,10 +1,7 @@
 export const queryKeys = {
   config: ["config"],
   home: ["home"],
-  account: ["account"],
-  addresses: ["addresses"],
   zones: ["zones"],
-  coverage: (lat: number, lng: number) => ["coverage", lat, lng] as const,
   orders: ["orders"],
   order: (orderId: string) => ["order", orderId] as const,
   points: ["points"],
@@ -14,7 +11,6 @@ export const queryKeys = {
   invoicePdf: (invoiceId: string) => ["invoice-pdf", invoiceId] as const,
   stations: ["stations"],
   notifications: ["notifications"],
-  conversation: ["conversation"],
   messages: (conversationId: string) => ["messages", conversationId] as const,
   console: (...parts: string[]) => ["console", ...parts] as const,
 } as const;
