@@ -42,6 +42,7 @@ describe("with an expired access token", () => {
 
   test.each([
     ["gets no answer", undefined],
+    ["times out", new Promise(() => {})],
     ["gets a 500", [500, {}]],
     ["is stopped by a Wi-Fi sign-in page", [401, "Log in to this network"]],
   ])("a refresh that %s is offline and keeps the session", async (_, reply) => {
@@ -49,6 +50,12 @@ describe("with an expired access token", () => {
     expect(isUnreachable(await failureOf(readPoints()))).toBe(true);
     expect(isOnline()).toBe(false);
     expect(currentSession()).toEqual(oldSession);
+  });
+
+  test("a keychain that cannot be read for a moment signs nobody out", async () => {
+    server.routes["POST /auth/refresh"] = () => [200, newTokens];
+    jest.spyOn(vault, "read").mockRejectedValueOnce(new Error("User interaction is not allowed."));
+    expect(await readPoints()).toEqual({ balance: 7 });
   });
 
   test("tokens that another tab has rotated are taken up without a refresh", async () => {

@@ -46,13 +46,16 @@ async function adopt(next: Session | null) {
   useSessionStore.setState({ session: next, storage: nextStorage, lifetime: new AbortController() });
 }
 
-async function readStoredSession(): Promise<Session | null> {
+function parseSession(stored: string | null): Session | null {
   try {
-    return sessionSchema.parse(JSON.parse((await vault.read()) ?? ""));
+    return sessionSchema.parse(JSON.parse(stored ?? ""));
   } catch {
     return null;
   }
 }
+
+/** A keychain that fails to answer signs nobody out, which would erase their drafts too. */
+const readStoredSession = () => vault.read().then(parseSession, currentSession);
 
 async function keep(session: Session) {
   await vault.write(JSON.stringify(session));
