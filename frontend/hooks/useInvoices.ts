@@ -3,9 +3,9 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 
 import { fetchInvoice, fetchInvoiceFile, fetchInvoices, requestInvoice } from "@/lib/api/invoices";
 import { errorMessage } from "@/lib/errors";
-import { refreshInvoices } from "@/lib/invoiceCache";
 import { handOver, keepPrivately } from "@/lib/privateFiles";
 import { queryKeys } from "@/lib/queryKeys";
+import { refetchAfresh } from "@/lib/refetchAfresh";
 import { showToast } from "@/lib/stores/toast";
 
 export function useInvoices() {
@@ -34,7 +34,7 @@ export function useRequestInvoice(orderId: string) {
   return useMutation({
     mutationFn: (taxProfileId: string) => requestInvoice(orderId, taxProfileId),
     // Also after a failure: the request may have been stored and only its reply lost.
-    onSettled: () => void refreshInvoices(queries),
+    onSettled: () => refetchAfresh(queries, queryKeys.invoices),
   });
 }
 

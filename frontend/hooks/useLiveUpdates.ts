@@ -1,7 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 
-import { refreshInvoices } from "@/lib/invoiceCache";
 import { recordOrderChange } from "@/lib/orderCache";
+import { queryKeys } from "@/lib/queryKeys";
+import { refetchAfresh } from "@/lib/refetchAfresh";
 
 import { useLiveEvent, useLiveSocket } from "./useLive";
 
@@ -14,7 +15,7 @@ export function useLiveUpdates() {
   useLiveEvent("connect", refetchAll);
   useLiveEvent("account:changed", refetchAll);
   useLiveEvent("notification:new", ({ kind }) => {
-    if (kind.startsWith("invoice_")) void refreshInvoices(queries);
+    if (kind.startsWith("invoice_")) refetchAfresh(queries, queryKeys.invoices);
   });
   useLiveEvent("order:changed", (order) => recordOrderChange(queries, order));
 }

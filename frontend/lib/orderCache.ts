@@ -4,6 +4,7 @@ import type { Order } from "@gas-delivery/domain/schemas/order";
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "./queryKeys";
+import { refetchAfresh } from "./refetchAfresh";
 
 type OrderPages = InfiniteData<Page<Order>>;
 
@@ -31,7 +32,7 @@ export function recordOrderChange(queries: QueryClient, arrived: Order) {
   const order = newerCopy(cachedOrder(queries, arrived.id)?.order, arrived);
   queries.setQueryData(queryKeys.order(order.id), order);
   updateList(queries, order);
-  for (const queryKey of [queryKeys.home, queryKeys.points]) void queries.invalidateQueries({ queryKey });
+  for (const queryKey of [queryKeys.home, queryKeys.points]) refetchAfresh(queries, queryKey);
 }
 
 /** Fetching the list again costs a request for each loaded page, so a listed order is replaced in place. */
@@ -47,6 +48,5 @@ function updateList(queries: QueryClient, order: Order) {
     queries.setQueryData(queryKey, { ...list.data, pages }, { updatedAt: list.dataUpdatedAt });
     if (!list.isInvalidated && list.status === "success" && list.fetchStatus === "idle") return;
   }
-  // A page that is on its way may have been read before this change.
-  void queries.cancelQueries({ queryKey }).then(() => queries.invalidateQueries({ queryKey }));
+  refetchAfresh(queries, queryKey);
 }

@@ -6,7 +6,9 @@ import fc from "fast-check";
 
 import { useOrder } from "@/hooks/useOrder";
 import { useOrderList } from "@/hooks/useOrderList";
+import { usePoints } from "@/hooks/usePoints";
 import { fetchOrder, fetchOrders } from "@/lib/api/orders";
+import { fetchPoints } from "@/lib/api/points";
 import { recordOrderChange } from "@/lib/orderCache";
 import { deliveredBill, orderedBill } from "@/lib/orders/bill";
 import { paymentState } from "@/lib/orders/payment";
@@ -14,6 +16,7 @@ import { queryKeys } from "@/lib/queryKeys";
 
 // Which reply overtakes which is the subject here, and a real server will not do that on demand.
 jest.mock("@/lib/api/orders");
+jest.mock("@/lib/api/points");
 jest.mock("@/lib/api/home", () => ({ fetchHome: () => new Promise(() => {}) }));
 
 const confirmed = { id: "a", number: 1, status: "confirmed", revision: 1 };
@@ -70,6 +73,14 @@ describe("an older copy never replaces a newer one", () => {
     expect(result.current.past.data.pages[0].items).toEqual([delivered]);
     expect(fetchOrders).toHaveBeenCalledTimes(1);
   });
+});
+
+test("a delivery during the first load of the points is not hidden by its older reply", async () => {
+  const balanceOf = (balance) => ({ balance, items: [], nextCursor: null });
+  fetchPoints.mockResolvedValueOnce(balanceOf(0)).mockResolvedValue(balanceOf(98));
+  const { queries, result } = mount(usePoints, []);
+  recordOrderChange(queries, delivered);
+  await waitFor(() => expect(result.current.data?.pages[0].balance).toBe(98));
 });
 
 test("both bills of any delivery add up, with the points that were really spent", () => {
