@@ -1,4 +1,3 @@
-import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useQueryClient } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,35 +20,34 @@ export function useCardPayment() {
   const [progress, setProgress] = useState<Progress>({ step: "idle" });
   const underWay = useRef(false);
 
-  async function attempt(orderId: string): Promise<[Progress, Order?]> {
+  async function attempt(orderId: string): Promise<Progress> {
     try {
       // A browser opens a popup only straight after a tap, so a blocked page is reopened with no request first.
       const ready = progress.step === "blocked" && progress.orderId === orderId;
       const url = ready ? progress.url : await requestApprovalUrl(orderId);
-      if ((await showApprovalPage(url)) === "blocked") return [{ step: "blocked", orderId, url }];
+      if ((await showApprovalPage(url)) === "blocked") return { step: "blocked", orderId, url };
     } catch (error) {
       const paidOrExpired = refusalOf(error)?.code === "not_payable";
-      if (!paidOrExpired) return [{ step: "stopped", problem: errorMessage(error) }];
+      if (!paidOrExpired) return { step: "stopped", problem: errorMessage(error) };
     }
     const order = await fetchOrder(orderId).catch(() => undefined);
     if (!order) {
       void queries.invalidateQueries();
-      return [{ step: "stopped", problem: t("payment.unknown") }];
+      return { step: "stopped", problem: t("payment.unknown") };
     }
     recordOrderChange(queries, order);
     const unpaid = order.status === "pending_payment" || order.status === "cancelled";
-    return [unpaid ? { step: "stopped", problem: t("payment.notCompleted") } : { step: "idle" }, order];
+    // A paid order stays "paying" until its screen moves on, or it would look unpaid for a frame.
+    return unpaid ? { step: "stopped", problem: t("payment.notCompleted") } : { step: "paying" };
   }
 
-  /** Never rejects. Gives the order as it stands afterwards, if the server could be asked. */
-  async function pay(orderId: string): Promise<Order | undefined> {
-    if (underWay.current) return undefined;
+  /** Never rejects. */
+  async function pay(orderId: string) {
+    if (underWay.current) return;
     underWay.current = true;
     setProgress({ step: "paying" });
-    const [next, order] = await attempt(orderId);
+    setProgress(await attempt(orderId));
     underWay.current = false;
-    setProgress(next);
-    return order;
   }
 
   return {
