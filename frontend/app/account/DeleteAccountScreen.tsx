@@ -1,4 +1,3 @@
-import { formatCount } from "@gas-delivery/domain/money";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
@@ -9,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useDeleteAccount } from "@/hooks/useDeleteAccount";
 import { useHome } from "@/hooks/useHome";
 import { errorMessage, refusalOf } from "@/lib/errors";
+import { countedPoints } from "@/lib/ordering/wording";
 import { askToConfirm } from "@/lib/stores/dialog";
 
 import type { ScreenProps } from "../navigation/routes";
@@ -56,12 +56,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
         <ListRow icon="delete-outline" title={t("deletion.erased")} details={t("deletion.erasedDetail")} />
         <ListRow icon="file-document-outline" title={t("deletion.kept")} details={t("deletion.keptDetail")} />
       </Group>
-      {points > 0 && (
-        <Notice
-          tone="warning"
-          message={t("deletion.points", { count: points, points: formatCount(points) })}
-        />
-      )}
+      {points > 0 && <Notice tone="warning" message={t("deletion.points", countedPoints(points))} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { findRegime, REGIMES, regimesFor, USE_NAMES } from "@gas-delivery/domain
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { emailField, leadsTo } from "@/components/account/fieldPresets";
 import { Card } from "@/components/ui/Card";
 import { FormField } from "@/components/ui/FormField";
 import type { SchemaForm } from "@/hooks/useSchemaForm";
@@ -16,8 +17,7 @@ const GAS_USES = ["G03", "G01", "S01"] as const;
 export function TaxProfileFields({ form }: { form: SchemaForm<TaxData> }) {
   const { t } = useTranslation("invoices");
   const { control } = form;
-  const thenTo = (name: keyof TaxData) =>
-    ({ enterKeyHint: "next", blurOnSubmit: false, onSubmitEditing: () => form.setFocus(name) }) as const;
+  const thenTo = (name: keyof TaxData) => leadsTo(() => form.setFocus(name));
 
   return (
     <>
@@ -53,10 +53,7 @@ export function TaxProfileFields({ form }: { form: SchemaForm<TaxData> }) {
           control={control}
           name="email"
           label={t("editor.email")}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="email"
+          {...emailField}
           enterKeyHint="done"
         />
       </Card>

@@ -7,6 +7,7 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { Divider } from "@/components/ui/Divider";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
+import { countedPoints } from "@/lib/ordering/wording";
 import { type Bill, deliveredBill, orderedBill } from "@/lib/orders/bill";
 
 export function BillSection({ order }: { order: Order }) {
@@ -51,7 +52,7 @@ function Sum({ bill, price, totalLabel }: { bill: Bill; price: string; totalLabe
       />
       {bill.discount > 0 && (
         <DetailRow
-          label={t("bill.discount", { count: bill.points, points: formatCount(bill.points) })}
+          label={t("bill.discount", countedPoints(bill.points))}
           value={`−${formatPesos(bill.discount)}`}
           tone="good"
         />

@@ -1,4 +1,3 @@
-import { formatCount } from "@gas-delivery/domain/money";
 import { customerCanCancel, isOpen } from "@gas-delivery/domain/order-status";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useNavigation } from "@react-navigation/native";
@@ -8,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useCancelOrder } from "@/hooks/useCancelOrder";
 import { errorMessage, isUnreachable, refusalOf } from "@/lib/errors";
+import { countedPoints } from "@/lib/ordering/wording";
 import { askToConfirm } from "@/lib/stores/dialog";
 
 /** The cancel button while the customer may cancel, and the reason if an attempt fails. */
@@ -22,7 +22,7 @@ export function CancelOrder({ order }: { order: Order }) {
     const consequences = [
       t("cancel.free"),
       order.paymentStatus === "authorized" && t("cancel.hold"),
-      count > 0 && t("cancel.points", { count, points: formatCount(count) }),
+      count > 0 && t("cancel.points", countedPoints(count)),
     ];
     const confirmed = await askToConfirm({
       title: t("cancel.question", { number: order.number }),

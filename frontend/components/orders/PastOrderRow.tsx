@@ -1,4 +1,3 @@
-import { formatCount } from "@gas-delivery/domain/money";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { formatDate } from "@/lib/dates";
+import { countedPoints } from "@/lib/ordering/wording";
 import { dotted, litersText, totalText } from "@/lib/orders/wording";
 
 import { statusLooks } from "./statusLooks";
@@ -15,7 +15,7 @@ export const PastOrderRow = memo(function PastOrderRow({ order }: { order: Order
   const navigation = useNavigation();
   const { icon, tone } = statusLooks[order.status];
   const { number, pointsEarned: count } = order;
-  const earned = count > 0 && t("list.earned", { count, points: formatCount(count) });
+  const earned = count > 0 && t("list.earned", countedPoints(count));
   const closedAt = order.timeline.at(-1)?.at ?? order.createdAt;
 
   return (

@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { formatPesos } from "@gas-delivery/domain/money";
 import { pointsWorth } from "@gas-delivery/domain/points";
 import type { PointsPage } from "@gas-delivery/domain/schemas/points";
 import { useTranslation } from "react-i18next";
@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { colors } from "@/constants/colors";
 import { radius, space } from "@/constants/spacing";
 import { formatDate } from "@/lib/dates";
+import { countedPoints } from "@/lib/ordering/wording";
 import { signedCount } from "@/lib/orders/wording";
 
 export function BalanceCard({ statement }: { statement: PointsPage }) {
@@ -22,7 +23,7 @@ export function BalanceCard({ statement }: { statement: PointsPage }) {
       <View style={layout.row}>
         <View accessible role="status" testID="points-balance" style={layout.fill}>
           <Text variant="caption">{t("balance")}</Text>
-          <Text variant="figure">{t("points", { count: balance, points: formatCount(balance) })}</Text>
+          <Text variant="figure">{t("points", countedPoints(balance))}</Text>
           <Text variant="strong" tone={balance > 0 ? "good" : "secondary"}>
             {t("worth", { amount: formatPesos(pointsWorth(balance)) })}
           </Text>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { leadsTo } from "@/components/account/fieldPresets";
 import { FormField } from "@/components/ui/FormField";
 import { Notice } from "@/components/ui/Notice";
 import type { SchemaForm } from "@/hooks/useSchemaForm";
@@ -19,9 +20,7 @@ export function ProfileFields({ form, onSubmit }: ProfileFieldsProps) {
         label={t("profileSetup.name")}
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        blurOnSubmit={false}
-        onSubmitEditing={() => form.setFocus("phone")}
+        {...leadsTo(() => form.setFocus("phone"))}
       />
       <FormField
         control={form.control}

@@ -16,7 +16,7 @@ const looks = {
 
 const unavailableLook = { fill: colors.control, border: colors.control, tone: "secondary" } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof looks;

@@ -25,8 +25,6 @@ interface ScreenProps {
   /** With false the children fill the screen without gutters, for a list or map that scrolls itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Lifts the cap on the content's width. */
-  wide?: boolean;
   onRefresh?: () => unknown;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -40,7 +38,6 @@ export function Screen({
   frame = title ? "tab" : "stack",
   scroll = true,
   scrollRef,
-  wide = false,
   onRefresh,
   footer,
   contentStyle,
@@ -54,7 +51,6 @@ export function Screen({
 
   const paddingTop = frame === "stack" ? 0 : insets.top;
   const homeBar = frame === "tab" || footer ? 0 : insets.bottom;
-  const width = !wide && layout.readable;
   const heading = title ? (
     <Text variant="title" style={!scroll && styles.fixedTitle}>
       {title}
@@ -77,7 +73,7 @@ export function Screen({
             refreshControl={refreshControl}
             contentContainerStyle={[
               styles.content,
-              width,
+              layout.readable,
               { paddingBottom: space.xl + homeBar },
               contentStyle,
             ]}
@@ -86,7 +82,7 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[layout.fill, width, { paddingBottom: homeBar }, contentStyle]}>
+          <View style={[layout.fill, layout.readable, { paddingBottom: homeBar }, contentStyle]}>
             {heading}
             {children}
           </View>

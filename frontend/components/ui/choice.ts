@@ -2,7 +2,7 @@ import type { IconName } from "./Icon";
 
 export type ChoiceValue = string | number;
 
-export interface Choice<Value extends ChoiceValue> {
+interface Choice<Value extends ChoiceValue> {
   value: Value;
   label: string;
   /** A second line, shown by `ChoiceList` only. */

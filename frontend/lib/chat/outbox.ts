@@ -10,10 +10,7 @@ import { createAccountStore } from "@/lib/stores/createAccountStore";
 const ACKNOWLEDGEMENT_MS = 8_000;
 const RECONNECTION_MS = 3_000;
 
-export type WrittenMessage = Pick<
-  ChatMessage,
-  "conversationId" | "senderRole" | "text" | "orderId" | "orderNumber"
->;
+type WrittenMessage = Pick<ChatMessage, "conversationId" | "senderRole" | "text" | "orderId" | "orderNumber">;
 
 /**
  * A message starts `queued`. An acknowledgement makes it `sent`, and it leaves the outbox for the history;

@@ -16,7 +16,7 @@ export interface Supply {
   capacity: number | null;
 }
 
-export type AmountProblem =
+type AmountProblem =
   NumberProblem | "liters_out_of_range" | "exceeds_safe_fill" | "gauge_out_of_range" | "tank_too_full";
 
 export interface Amount {

@@ -18,7 +18,7 @@ interface Attempt {
   inDoubt: boolean;
 }
 
-export interface DraftState {
+interface DraftState {
   draft: Draft | null;
   keepUntil: number;
   /** Outlives its draft: only a stored order ends a key, so no edit or fresh start can double an order. */

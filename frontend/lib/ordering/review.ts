@@ -9,7 +9,7 @@ import type { Order, OrderInput, PaymentMethod } from "@gas-delivery/domain/sche
 import { type Amount, readAmount, type Supply } from "./amount";
 import type { Draft } from "./draft";
 
-export type ScheduleProblem = "date_out_of_range" | "schedule_limit";
+type ScheduleProblem = "date_out_of_range" | "schedule_limit";
 
 /** A draft held against what the server last said: all that the sheet shows, and the request it would send. */
 export interface Review {
