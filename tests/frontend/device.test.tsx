@@ -59,7 +59,6 @@ test("a card approved while the app was in the background is felt, and never ann
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith("Payment not completed");
   expect(notificationAsync).toHaveBeenCalledWith(NotificationFeedbackType.Success);
   expect(openAuthSessionAsync).toHaveBeenCalledWith(expect.any(String), "gasdelivery://payment-return", {
-    showInRecents: true,
     preferEphemeralSession: true,
   });
 });

@@ -7,8 +7,6 @@ const isBlockedPopup = (error: unknown) =>
   error instanceof Error && "code" in error && error.code === "ERR_WEB_BROWSER_BLOCKED";
 
 const PAGE_OPTIONS = {
-  // Android would close the page when the customer leaves it to fetch their bank's code.
-  showInRecents: true,
   // iOS would first ask whether the app may use the gateway "to sign in".
   preferEphemeralSession: true,
 };
