@@ -17,7 +17,8 @@ const standin = withStandin();
 beforeAll(() => standin.addZone());
 beforeEach(() => void (settings.hasGoogleMapsKey = true));
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+// Discards the handler's promise: awaiting it would wait for a slow location to give up.
+const press = async (name) => void fireEvent.press(await screen.findByRole("button", { name }));
 const at = ({ lat, lng }) => ({ nativeEvent: { coordinate: { latitude: lat, longitude: lng } } });
 const map = () => screen.findByTestId("street-map");
 const showSpan = async (latitudeDelta) => fireEvent(await map(), "regionChangeComplete", { latitudeDelta });
