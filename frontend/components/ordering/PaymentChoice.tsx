@@ -2,12 +2,11 @@ import type { PaymentMethod } from "@gas-delivery/domain/schemas/order";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { paymentIcons } from "@/components/orders/paymentIcons";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { ChangeDraft } from "@/lib/ordering/draft";
 
 import { Remark } from "./Remark";
-
-const icons = { cash: "cash", terminal: "contactless-payment", card: "credit-card-outline" } as const;
 
 interface PaymentChoiceProps {
   offered: PaymentMethod[];
@@ -30,7 +29,7 @@ export const PaymentChoice = memo(function PaymentChoice({
         options={offered.map((value) => ({
           value,
           label: t(`payment.methods.${value}`),
-          icon: icons[value],
+          icon: paymentIcons[value],
         }))}
         value={method}
         onChange={(paymentMethod) => onChange({ paymentMethod })}

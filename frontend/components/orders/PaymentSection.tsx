@@ -1,11 +1,11 @@
 import { formatPesos, toCentavos } from "@gas-delivery/domain/money";
 import { splitCardPayment } from "@gas-delivery/domain/quote";
-import type { Order, PaymentMethod } from "@gas-delivery/domain/schemas/order";
+import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DetailRow } from "@/components/ui/DetailRow";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Pill } from "@/components/ui/Pill";
 import { Section } from "@/components/ui/Section";
@@ -14,11 +14,7 @@ import type { Tone } from "@/constants/colors";
 import { space } from "@/constants/spacing";
 import { type PaymentState, paymentState } from "@/lib/orders/payment";
 
-const icons: Record<PaymentMethod, IconName> = {
-  cash: "cash",
-  terminal: "contactless-payment",
-  card: "credit-card-outline",
-};
+import { paymentIcons } from "./paymentIcons";
 
 const tones: Record<PaymentState, Tone> = {
   cash: "info",
@@ -51,7 +47,7 @@ export function PaymentSection({ order }: { order: Order }) {
     <Section caption={t("payment.title")} testID="order-payment">
       <View style={[layout.spread, styles.head]}>
         <View style={[layout.row, layout.shrink]}>
-          <Icon name={icons[order.paymentMethod]} />
+          <Icon name={paymentIcons[order.paymentMethod]} />
           <Text variant="strong" style={layout.shrink}>
             {t(`payment.method.${order.paymentMethod}`)}
           </Text>
