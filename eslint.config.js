@@ -37,6 +37,19 @@ export default defineConfig([
     files: ["backend/**", "tests/{backend,e2e,bench,faults}/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },
   },
+  {
+    files: ["frontend/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name='useEffectEvent']",
+          message: "React 19.2 never updates an effect event here: it would keep the first render's props.",
+        },
+      ],
+    },
+  },
 
   forbid(["domain/**/*.ts"], frontend, backend),
   forbid(["backend/**/*.ts"], frontend),
