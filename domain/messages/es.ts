@@ -31,9 +31,9 @@ export const es: typeof en = {
   not_payable: "Este pedido no tiene un pago pendiente.",
   payment_unavailable: "El pago con tarjeta no está disponible por ahora. Reintenta o paga al recibir.",
   invalid_transition: "Un pedido en {from} no puede pasar a {to}.",
-  tax_profile_limit: "Puedes guardar hasta {max} perfiles fiscales. Elimina uno para agregar otro.",
+  tax_profile_limit: "Puedes guardar hasta {max} RFC. Elimina uno para agregar otro.",
   tax_profile_in_use:
-    "Un pedido abierto se facturará a este perfil fiscal, así que aún no se puede eliminar.",
+    "Un pedido abierto se facturará con estos datos fiscales, así que aún no se pueden eliminar.",
   invoice_not_allowed: "Solo se factura un pedido entregado y pagado, dentro del mes de su entrega.",
 
   required: "Este dato es obligatorio.",

@@ -20,7 +20,7 @@ async function orderWithPoints(fields = {}) {
 test("with no orders and no address, the list leads to adding one", async () => {
   await renderApp({ session: (await standin.addCustomer({ address: null })).session, path: "orders" });
   expect(await screen.findByText("No orders yet")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Add an address" })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Add address" })).toBeEnabled();
 });
 
 test("an order is opened from the list and cancelled, and its points return", async () => {

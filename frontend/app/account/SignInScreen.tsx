@@ -68,6 +68,7 @@ export function SignInScreen({ navigation }: ScreenProps<"Welcome">) {
       </View>
 
       <Card>
+        {registering && <Text variant="heading">{t("welcome.registerTitle")}</Text>}
         <CredentialFields form={form} newAccount={registering} onSubmit={submit} />
         <Button
           label={t(registering ? "welcome.register" : "welcome.signIn")}
@@ -83,6 +84,8 @@ export function SignInScreen({ navigation }: ScreenProps<"Welcome">) {
           <Button
             variant="quiet"
             label={t("welcome.forgot")}
+            // Named by its text, so that the field alone is labelled "Password".
+            aria-label={undefined}
             onPress={() => navigation.navigate("ForgotPassword")}
           />
         )}

@@ -53,7 +53,8 @@ export function AddressForm({ address, onSavedUncovered }: AddressFormProps) {
   const submit = form.submit(async (values) => {
     const saved = await saving.mutateAsync(values);
     if (!saved.inCoverage) return onSavedUncovered(saved);
-    showToast({ tone: "good", message: t("editor.saved") });
+    // A new address shows on the next screen, where a toast would cover it.
+    if (address) showToast({ tone: "good", message: t("editor.saved") });
     leave();
   });
 

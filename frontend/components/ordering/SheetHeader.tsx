@@ -36,7 +36,7 @@ export const SheetHeader = memo(function SheetHeader({
   const words = (
     <>
       <View style={styles.name}>
-        <Text variant="heading" role={onChoosing && "none"} numberOfLines={1} style={layout.shrink}>
+        <Text variant="heading" {...(onChoosing && { role: "none" })} numberOfLines={1} style={layout.shrink}>
           {name}
         </Text>
         {onChoosing && <Icon name={isChoosing ? "chevron-up" : "chevron-down"} />}

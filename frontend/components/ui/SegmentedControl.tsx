@@ -22,7 +22,6 @@ export function SegmentedControl<Value extends ChoiceValue>({
           <Touchable
             key={option.value}
             role="radio"
-            aria-label={option.label}
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}

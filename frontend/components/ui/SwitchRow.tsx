@@ -1,6 +1,6 @@
 import { useId } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "@/constants/colors";
+import { colors, opacity } from "@/constants/colors";
 import { iconSize, radius, space, touchTarget } from "@/constants/spacing";
 import { describedBy } from "./FieldMessage";
 import { Icon, type IconName } from "./Icon";
@@ -28,7 +28,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, style, ...rest
       {...describedBy(detailId, detail)}
       onPress={() => onChange(!value)}
       {...rest}
-      style={[layout.row, styles.row, style]}
+      style={[layout.row, styles.row, rest.disabled && styles.legible, style]}
     >
       {icon && <IconBadge name={icon} />}
       <View style={layout.fill}>
@@ -39,7 +39,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, style, ...rest
           </Text>
         ) : null}
       </View>
-      <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.track, value && styles.trackOn, rest.disabled && styles.unavailable]}>
         <View style={styles.thumb}>{value && <Icon name="check" size="sm" />}</View>
       </View>
     </Touchable>
@@ -48,6 +48,9 @@ export function SwitchRow({ label, detail, icon, value, onChange, style, ...rest
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xxs, borderRadius: radius.control },
+  // Only the track fades, since the words say why the switch is unavailable.
+  legible: { opacity: 1 },
+  unavailable: { opacity: opacity.disabled },
   track: {
     width: touchTarget,
     padding: space.xxs,

@@ -28,7 +28,7 @@ export const en = {
     fromTo: "From {{from}}% to about {{to}}%",
     size: "{{capacity}} L tank",
     limit: "Safe fill: up to {{liters}} L",
-    accuracy: "Gauges can be 5 points off.",
+    accuracy: "Gauges can be 5% off.",
     add: "Add your tank size to see the safe fill",
   },
   when: {
@@ -124,11 +124,11 @@ export const es: typeof en = {
     useLimit: "Usar el límite: {{liters}} L",
   },
   tank: {
-    rise: "Sube cerca del {{percent}}%",
+    rise: "Llena un {{percent}}% aprox.",
     fromTo: "Del {{from}}% al {{to}}% aprox.",
     size: "Tanque de {{capacity}} L",
     limit: "Llenado seguro: hasta {{liters}} L",
-    accuracy: "Puede variar unos 5 puntos.",
+    accuracy: "El medidor puede variar un 5%.",
     add: "Agrega la capacidad de tu tanque",
   },
   when: {
@@ -157,7 +157,7 @@ export const es: typeof en = {
   },
   points: {
     use: "Usar puntos",
-    none: "Aún no tienes. Los ganas con cada entrega.",
+    none: "Los ganas con cada entrega.",
     balance_one: "Tienes {{points}} punto.",
     balance_other: "Tienes {{points}} puntos.",
     saves_one: "Con {{points}} punto ahorras {{amount}}",

@@ -44,7 +44,7 @@ export const es: typeof en = {
   balance: "Tu saldo",
   points_one: "{{points}} punto",
   points_other: "{{points}} puntos",
-  worth: "Equivale a {{amount}} de descuento",
+  worth: "Valen {{amount}} de descuento",
   pending: "Puntos en camino",
   saved: "Has ahorrado",
   expires: {

@@ -48,7 +48,7 @@ export const es: typeof en = {
   },
   uncovered: {
     title: "La app no toma pedidos en esta dirección",
-    message: "Está fuera de sus zonas de servicio. Pide tu gas por nuestros canales oficiales.",
+    message: "Queda fuera de cobertura. Pide tu gas por nuestros canales oficiales.",
   },
   noPrice: {
     title: "Por ahora no hay precio para {{zone}}",
@@ -64,7 +64,7 @@ export const es: typeof en = {
   contact: {
     title: "Canales oficiales",
     intro: "Pide tu gas o resuelve tus dudas, vivas donde vivas.",
-    withAddress: "Tus mensajes ya llevarán esta dirección: {{address}}.",
-    withOrder: "Tus mensajes ya llevarán el pedido #{{number}} y su dirección.",
+    withAddress: "Si nos escribes, el mensaje ya incluye tu dirección: {{address}}.",
+    withOrder: "Si nos escribes, el mensaje ya incluye el pedido #{{number}} y su dirección.",
   },
 };
