@@ -1,3 +1,5 @@
+import { getLocales } from "expo-localization";
+
 /** Which of the bundle's three faces is running. Phones only have the customer app. */
 export type Surface = "app" | "console" | "payment-return";
 
@@ -10,6 +12,9 @@ export const serverUrl = address.replace(/\/+$/, "");
 
 /** Where the payment sheet sends the customer when it is done. */
 export const paymentReturnUrl = "gasdelivery://payment-return";
+
+/** Codes such as "es", the most wanted first. */
+export const deviceLanguages = () => getLocales().map((locale) => locale.languageCode);
 
 /** Phones have no page whose language must be declared. */
 export function declareLanguage(_language: string) {}

@@ -1,10 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Language } from "@gas-delivery/domain/messages";
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { declareLanguage } from "@/lib/host";
+import { declareLanguage, deviceLanguages } from "@/lib/host";
 
 import { en, es } from "./resources";
 
@@ -22,10 +21,7 @@ const STORAGE_KEY = "language";
 
 const isLanguage = (code: string | null): code is Language => code === "es" || code === "en";
 
-const phoneLanguage = () =>
-  getLocales()
-    .map((locale) => locale.languageCode)
-    .find(isLanguage) ?? "es";
+const phoneLanguage = () => deviceLanguages().find(isLanguage) ?? "es";
 
 export const i18n = createInstance();
 
