@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 /** Browsers draw with the system face until ours arrives; phones accept a single name only. */
 const family = (name: string) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
@@ -6,7 +6,7 @@ const family = (name: string) => Platform.select({ web: `${name}, system-ui, san
 /** Each weight is its own family, so never set `fontWeight`. */
 export const fonts = { regular: family("NunitoSans-Regular"), bold: family("NunitoSans-Bold") };
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   figure: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 34 },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
@@ -21,7 +21,7 @@ export const textStyles = {
     letterSpacing: 0.6,
     textTransform: "uppercase",
   },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;
 

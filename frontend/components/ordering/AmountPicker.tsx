@@ -34,6 +34,10 @@ export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }
     (next: AmountMode) => onChange((current) => switchMode(current, next, { price, capacity })),
     [onChange, price, capacity],
   );
+  const step = useCallback(
+    (delta: number) => onChange((current) => stepAmount(current, delta, { price, capacity })),
+    [onChange, price, capacity],
+  );
   const modes = <ModeSwitch mode={mode} hasGauge={capacity !== null} onChange={chooseMode} />;
   return (
     <>
@@ -42,7 +46,7 @@ export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }
         label={t(`amount.fields.${mode}`)}
         value={draft.typed[mode]}
         onChangeText={(text) => onChange({ mode, typed: { ...draft.typed, [mode]: text } })}
-        onStep={(delta) => onChange((current) => stepAmount(current, delta, supply))}
+        onStep={step}
         steps={STEPS[mode]}
         wraps={cramped}
         {...stepsPossible(draft, supply)}

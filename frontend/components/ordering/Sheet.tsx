@@ -1,5 +1,13 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -31,6 +39,8 @@ export function Sheet({ label, active, onClosed, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const dialog = useRef<View>(null);
+  // The contents are drawn while the sheet is measured and slides, instead of holding both up.
+  const isFilled = useDeferredValue(true, false);
   const [isClosing, setClosing] = useState(false);
   const close = useCallback(() => setClosing(true), []);
 
@@ -41,7 +51,7 @@ export function Sheet({ label, active, onClosed, children }: SheetProps) {
     const timer = setTimeout(onClosed, SLIDE.duration);
     return () => clearTimeout(timer);
   }, [isClosing, onClosed]);
-  useDialogKeys(dialog, active, close);
+  useDialogKeys(dialog, active && isFilled, close);
 
   const index = useSharedValue(-1);
   const fading = useAnimatedStyle(() => ({ opacity: interpolate(index.get(), [-1, 0], [0, 1], "clamp") }));
@@ -72,17 +82,21 @@ export function Sheet({ label, active, onClosed, children }: SheetProps) {
           accessibilityLabel={null}
           onClose={close}
         >
-          <View
-            ref={dialog}
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            tabIndex={-1}
-            onAccessibilityEscape={close}
-            style={styles.dialog}
-          >
-            <CloseSheet value={close}>{children}</CloseSheet>
-          </View>
+          {isFilled ? (
+            <View
+              ref={dialog}
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              tabIndex={-1}
+              onAccessibilityEscape={close}
+              style={styles.dialog}
+            >
+              <CloseSheet value={close}>{children}</CloseSheet>
+            </View>
+          ) : (
+            <View style={styles.dialog} />
+          )}
         </BottomSheet>
       </View>
     </>

@@ -1,4 +1,5 @@
 import { SAFE_FILL_PERCENT } from "@gas-delivery/domain/liters";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/constants/colors";
@@ -23,11 +24,7 @@ export function TankPicture({ level, rise, isOver }: TankPictureProps) {
       <View style={styles.body}>
         <View style={[styles.added, isOver && styles.over, { height: `${added}%` }]} />
         <View style={[styles.present, { height: `${level}%` }]} />
-        <View style={styles.mark}>
-          {Array.from({ length: 10 }, (_, dash) => (
-            <View key={dash} style={styles.dash} />
-          ))}
-        </View>
+        <SafeMark />
       </View>
       <View style={styles.legs}>
         <View style={styles.leg} />
@@ -36,6 +33,16 @@ export function TankPicture({ level, rise, isOver }: TankPictureProps) {
     </View>
   );
 }
+
+const SafeMark = memo(function SafeMark() {
+  return (
+    <View style={styles.mark}>
+      {Array.from({ length: 10 }, (_, dash) => (
+        <View key={dash} style={styles.dash} />
+      ))}
+    </View>
+  );
+});
 
 const steel = colors.textSecondary;
 

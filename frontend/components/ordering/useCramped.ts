@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 
 const MOST_OF_WINDOW = 0.22;
@@ -9,12 +9,16 @@ const MOST_OF_WINDOW = 0.22;
  */
 export function useCramped() {
   const { height } = useWindowDimensions();
-  const [fullHeight, setFullHeight] = useState(0);
-  const cramped = fullHeight > height * MOST_OF_WINDOW;
+  const room = height * MOST_OF_WINDOW;
+  // Only the verdict is state, so that a summary that fits does not render the sheet a second time.
+  const fullHeight = useRef(0);
+  const [cramped, setCramped] = useState(false);
+  useLayoutEffect(() => setCramped(fullHeight.current > room), [room]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // The slim summary would always fit, and measuring it would bring the full one back.
-    setFullHeight((tallest) => Math.max(tallest, layout.height));
+    fullHeight.current = Math.max(fullHeight.current, layout.height);
+    if (fullHeight.current > room) setCramped(true);
   }
   return { cramped, measure };
 }

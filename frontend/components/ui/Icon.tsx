@@ -1,4 +1,5 @@
 import createIconSet from "@expo/vector-icons/createIconSet";
+import { memo } from "react";
 import { View } from "react-native";
 import glyphs from "@/assets/fonts/icon-glyphs.json";
 import { iconSize } from "@/constants/spacing";
@@ -16,11 +17,11 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the meaning. The box holds its place while the font loads. */
-export function Icon({ name, size = "md", tone = "brand" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = "md", tone = "brand" }: IconProps) {
   const side = iconSize[size];
   return (
     <View aria-hidden style={{ width: side, height: side }}>
       <Glyph name={name} size={side} color={textColors[tone]} style={{ lineHeight: side }} />
     </View>
   );
-}
+});

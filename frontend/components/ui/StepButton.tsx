@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors } from "@/constants/colors";
@@ -16,18 +16,17 @@ interface StepButtonProps {
 }
 
 /** Steps once on a tap, and keeps stepping while held. */
-export function StepButton({ delta, onStep, disabled = false }: StepButtonProps) {
+export const StepButton = memo(function StepButton({ delta, onStep, disabled = false }: StepButtonProps) {
   const { t } = useTranslation("ui");
   const [held, setHeld] = useState(false);
   // A button that is disabled under the finger may never report the release.
   if (held && disabled) setHeld(false);
 
-  const step = useEffectEvent(() => onStep(delta));
   useEffect(() => {
     if (!held) return;
-    const timer = setInterval(() => step(), repeatMs);
+    const timer = setInterval(() => onStep(delta), repeatMs);
     return () => clearInterval(timer);
-  }, [held]);
+  }, [held, onStep, delta]);
 
   const amount = Math.abs(delta);
   return (
@@ -46,7 +45,7 @@ export function StepButton({ delta, onStep, disabled = false }: StepButtonProps)
       <Text variant="strong" tone="brand" selectable={false}>{`${delta < 0 ? "−" : "+"}${amount}`}</Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { colors } from "@/constants/colors";
 import { largeTypeMaxScale, textStyles, type TextVariant } from "@/constants/typography";
 
@@ -27,16 +27,26 @@ const headingProps: Partial<Record<TextVariant, { role: "heading"; "aria-level":
   heading: { role: "heading", "aria-level": 2 },
 };
 
+// Browsers get a class for each of these once; an inline style would be worked out on every render.
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(textColors).map(([tone, color]) => [tone, { color }])),
+);
+const alignStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
+
 export function Text({ variant = "body", tone, align, style, ...rest }: TextProps) {
   const muted = variant === "detail" || variant === "caption";
   const large = variant === "title" || variant === "figure";
-  const color = textColors[tone ?? (muted ? "secondary" : "primary")];
+  const color = toneStyles[tone ?? (muted ? "secondary" : "primary")];
   return (
     <NativeText
       {...(rest.role ? undefined : headingProps[variant])}
       maxFontSizeMultiplier={large ? largeTypeMaxScale : undefined}
       {...rest}
-      style={[textStyles[variant], { color, textAlign: align }, style]}
+      style={[textStyles[variant], color, align && alignStyles[align], style]}
     />
   );
 }
