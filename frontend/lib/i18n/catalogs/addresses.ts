@@ -126,7 +126,7 @@ export const es: typeof en = {
     titleFirst: "Tu dirección",
     titleNew: "Nueva dirección",
     titleEdit: "Editar dirección",
-    notNow: "Ahora no",
+    notNow: "Omitir",
     save: "Guardar dirección",
     saved: "Dirección guardada",
     done: "Listo",
