@@ -1,7 +1,7 @@
 import type { z } from "zod";
 import { en } from "./messages/en";
 import { es } from "./messages/es";
-import { formatCount } from "./money";
+import { groupThousands } from "./money";
 
 export const LANGUAGES = ["es", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -14,7 +14,7 @@ const catalogs = { en, es };
 export function messageFor(key: MessageKey, language: Language, values: MessageValues = {}): string {
   return catalogs[language][key].replace(/\{(\w+)\}/g, (_, name: string) => {
     const value = values[name] ?? "";
-    return typeof value === "number" ? formatCount(value) : value;
+    return typeof value === "number" ? groupThousands(value) : value;
   });
 }
 

@@ -13,11 +13,11 @@ export function toDecimal(amount: Centavos): string {
 }
 
 /** Groups thousands as Mexico does (1,234), whatever the phone's locale. */
-export function formatCount(count: number | string): string {
+export function groupThousands(count: number | string): string {
   return String(count).replace(/\B(?=(\d{3})+(?!\d))/g, ",");
 }
 
 /** "$1,234.50", from centavos or from the API's decimal text. */
 export function formatPesos(amount: Centavos | string): string {
-  return `$${formatCount(typeof amount === "string" ? amount : toDecimal(amount))}`;
+  return `$${groupThousands(typeof amount === "string" ? amount : toDecimal(amount))}`;
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,7 +20,9 @@ export function useChangedTerms(addressId: string, usePoints: boolean, { supply,
     reasons.push(t("changed.price", { before: formatPesos(seen.price), after: formatPesos(now.price) }));
   }
   if (usePoints && seen.points !== now.points) {
-    reasons.push(t("changed.points", { before: formatCount(seen.points), after: formatCount(now.points) }));
+    reasons.push(
+      t("changed.points", { before: groupThousands(seen.points), after: groupThousands(now.points) }),
+    );
   }
   return { reason: reasons.join(" "), accept: () => setSeen(now) };
 }

@@ -10,7 +10,7 @@ import type { Draft } from "@/lib/ordering/draft";
 import { placeOrder } from "@/lib/ordering/place";
 import { foundNews } from "@/lib/ordering/wording";
 import { queryKeys } from "@/lib/queryKeys";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 import { useCardPayment } from "./useCardPayment";
 import { PLACING, useLostOrder, useUnpaidOrder } from "./useUnsettledOrder";
@@ -36,7 +36,7 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
     return () => void (isShowing.current = false);
   }, []);
   function finish(order: Order, news?: string) {
-    if (news) showToast({ message: news, tone: "info" });
+    if (news) raiseToast({ message: news, tone: "info" });
     if (isShowing.current) onOrder(order);
     isShowing.current = false;
   }
@@ -59,7 +59,7 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
       const refusal = refusalOf(error);
       if (!refusal) return;
       if (!isShowing.current)
-        showToast({ message: t("notPlaced", { reason: refusal.message }), tone: "danger" });
+        raiseToast({ message: t("notPlaced", { reason: refusal.message }), tone: "danger" });
       // The sheet judged the order by older facts than the server's.
       await queries.invalidateQueries({ queryKey: queryKeys.home });
     },

@@ -3,13 +3,13 @@ import { useMutation } from "@tanstack/react-query";
 import { deleteAccount } from "@/lib/api/account";
 import { i18n } from "@/lib/i18n";
 import { endSession } from "@/lib/stores/session";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 export const useDeleteAccount = () =>
   useMutation({
     mutationFn: deleteAccount,
     async onSuccess() {
       await endSession();
-      showToast({ message: i18n.t("account:deletion.done"), tone: "good" });
+      raiseToast({ message: i18n.t("account:deletion.done"), tone: "good" });
     },
   });

@@ -6,7 +6,7 @@ import { errorMessage } from "@/lib/errors";
 import { handOver, keepPrivately } from "@/lib/privateFiles";
 import { queryKeys } from "@/lib/queryKeys";
 import { refetchAfresh } from "@/lib/refetchAfresh";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 export function useInvoices() {
   return useInfiniteQuery({
@@ -53,6 +53,6 @@ export function useInvoicePdf(invoice: Invoice) {
 export function useHandOverInvoice(invoice: Invoice, format: InvoiceFormat) {
   return useMutation({
     mutationFn: async () => handOver(await fetchInvoiceFile(invoice, format)),
-    onError: (error) => showToast({ tone: "danger", message: errorMessage(error) }),
+    onError: (error) => raiseToast({ tone: "danger", message: errorMessage(error) }),
   });
 }

@@ -15,7 +15,7 @@ const format = (when: When, pattern: string) =>
   dayjs(when).locale(conventions[currentLanguage()].locale).format(pattern);
 
 /** "3 Jan", with the year when it is not this one. */
-export const formatDate = (when: When) =>
+export const formatShortDate = (when: When) =>
   format(when, dayjs(when).isSame(dayjs(), "year") ? "D MMM" : "D MMM YYYY");
 
 /** "Saturday 16 January" */
@@ -25,11 +25,11 @@ export const formatLongDate = (when: When) => format(when, conventions[currentLa
 export const formatTime = (when: When) => format(when, "HH:mm");
 
 /** "3 Jan, 14:05" */
-export const formatDateTime = (when: When) => `${formatDate(when)}, ${formatTime(when)}`;
+export const formatDayAndTime = (when: When) => `${formatShortDate(when)}, ${formatTime(when)}`;
 
 /** The time alone for today, otherwise with its date. */
 export const formatRecent = (when: When) =>
-  dayjs(when).isSame(dayjs(), "day") ? formatTime(when) : formatDateTime(when);
+  dayjs(when).isSame(dayjs(), "day") ? formatTime(when) : formatDayAndTime(when);
 
 /** "Sat", "16" and "Jan", for a date card. */
 export const dateParts = (when: When) => ({

@@ -36,7 +36,7 @@ function wholeNumber(text: string): number {
   return Number(text.replaceAll(",", ""));
 }
 
-async function listOrders({ status, zone, limit, json }: ListOptions, command: Command): Promise<void> {
+async function printOrders({ status, zone, limit, json }: ListOptions, command: Command): Promise<void> {
   const orders = [];
   for await (const order of connectBackoffice(command).each<DispatchOrder>("/backoffice/orders", {
     status,
@@ -105,7 +105,7 @@ export function addOrderCommands(program: Command): void {
     .option("--zone <id>", "only orders of this zone")
     .option("--limit <count>", "how many at most", wholeNumber, 50)
     .option("--json", "print the orders as the API gives them")
-    .action(listOrders);
+    .action(printOrders);
   orders
     .command("advance")
     .description("move an order to its next status: confirmed, en_route, delivered")

@@ -9,7 +9,7 @@ import {
 import { z } from "zod";
 import type { Router } from "../http/router";
 import { homeFor } from "../services/home";
-import { cancelOrder, getOrder, listOrders } from "../services/orders/customer";
+import { cancelOrder, getOrder, listOwnOrders } from "../services/orders/customer";
 import { placeOrder } from "../services/orders/place";
 
 const config = { access: "customer" } as const;
@@ -53,7 +53,7 @@ export const ordersRouter: Router = (app, ctx) => {
         response: { 200: listOf(orderSchema) },
       },
     },
-    ({ caller, query }) => listOrders(ctx, caller.user.id, query),
+    ({ caller, query }) => listOwnOrders(ctx, caller.user.id, query),
   );
 
   app.get(

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useChangePassword } from "@/hooks/usePassword";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -21,7 +21,7 @@ export function PasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
 
   const submit = form.submit(async (passwords) => {
     await change.mutateAsync(passwords);
-    showToast({ message: t("password.changed"), tone: "good" });
+    raiseToast({ message: t("password.changed"), tone: "good" });
     navigation.goBack();
   });
 

@@ -11,7 +11,7 @@ import { useHome } from "@/hooks/useHome";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSaveProfile } from "@/hooks/useSaveProfile";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 export function ProfileScreen() {
   const { t } = useTranslation(["account", "ui"]);
@@ -22,7 +22,7 @@ export function ProfileScreen() {
 
   const submit = form.submit(async (profile) => {
     await save.mutateAsync(profile);
-    showToast({ message: t("profile.saved"), tone: "good" });
+    raiseToast({ message: t("profile.saved"), tone: "good" });
     leave();
   });
 

@@ -1,6 +1,6 @@
 import { fullAddress } from "@gas-delivery/domain/address-text";
 import { messageFor } from "@gas-delivery/domain/messages";
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import { MAX_ADDRESSES } from "@gas-delivery/domain/schemas/address";
 import { useTranslation } from "react-i18next";
 
@@ -56,7 +56,8 @@ export function AddressesScreen({ navigation }: ScreenProps<"Addresses">) {
           amountTone="brand"
           details={[
             fullAddress(address),
-            address.tankCapacityL !== null && t("list.tank", { liters: formatCount(address.tankCapacityL) }),
+            address.tankCapacityL !== null &&
+              t("list.tank", { liters: groupThousands(address.tankCapacityL) }),
           ]}
           pill={address.zone ? undefined : { label: t("uncovered"), tone: "warning" }}
           onPress={() => navigation.navigate("AddressEditor", { addressId: address.id })}

@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { useInvoices } from "@/hooks/useInvoices";
-import { formatDateTime } from "@/lib/dates";
+import { formatDayAndTime } from "@/lib/dates";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -22,7 +22,7 @@ export function InvoicesScreen({ navigation }: ScreenProps<"Invoices">) {
         icon="receipt-text-outline"
         title={t("list.order", { number: invoice.orderNumber })}
         amount={formatPesos(invoice.total)}
-        details={[invoice.taxData.legalName, formatDateTime(invoice.createdAt)]}
+        details={[invoice.taxData.legalName, formatDayAndTime(invoice.createdAt)]}
         pill={invoicePill(invoice.status)}
         onPress={() => navigation.navigate("InvoiceViewer", { invoiceId: invoice.id })}
       />

@@ -15,7 +15,7 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useDeleteTaxProfile, useSaveTaxProfile, useTaxProfiles } from "@/hooks/useTaxProfiles";
 import { errorMessage } from "@/lib/errors";
 import { askToConfirm } from "@/lib/stores/dialog";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -46,7 +46,7 @@ function Editor({ profile }: { profile: TaxProfile | undefined }) {
   const save = useSaveTaxProfile(profile?.id);
   const submit = form.submit(async (values) => {
     await save.mutateAsync(values);
-    showToast({ message: t("editor.saved") });
+    raiseToast({ message: t("editor.saved") });
     leave();
   });
   const isWanted = home?.openOrders.some((order) => order.taxProfileId === profile?.id);

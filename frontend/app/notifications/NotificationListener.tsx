@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useNews } from "@/hooks/useNotifications";
 import { useNotificationPreference } from "@/lib/push/preference";
-import { dismissToast, showToast, useToastStore } from "@/lib/stores/toast";
+import { dismissToast, raiseToast, useToastStore } from "@/lib/stores/toast";
 
 import { appearanceOf } from "./appearance";
 import { isShowing, openNotification } from "./destination";
@@ -22,9 +22,9 @@ export function NotificationListener() {
     const [first, ...more] = news.filter((notification) => !isShowing(route, notification));
     if (!first) return;
     if (more.length > 0)
-      return showToast({ message: t("several"), onPress: () => navigation.navigate("Notifications") });
+      return raiseToast({ message: t("several"), onPress: () => navigation.navigate("Notifications") });
     const { message, tone } = appearanceOf(first);
-    showToast({ message, tone, onPress: () => openNotification(navigation, first) });
+    raiseToast({ message, tone, onPress: () => openNotification(navigation, first) });
   });
 
   // A toast that opens one of this account's screens must not outlive its session.

@@ -17,7 +17,7 @@ import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useReveal } from "@/hooks/useReveal";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { addressForm, addressFormValues, type AddressFormValues } from "@/lib/addressForm";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 import { AddressFields } from "./AddressFields";
 import { DeleteAddressButton } from "./DeleteAddressButton";
@@ -54,7 +54,7 @@ export function AddressForm({ address, onSavedUncovered }: AddressFormProps) {
     const saved = await saving.mutateAsync(values);
     if (!saved.inCoverage) return onSavedUncovered(saved);
     // A new address shows on the next screen, where a toast would cover it.
-    if (address) showToast({ tone: "good", message: t("editor.saved") });
+    if (address) raiseToast({ tone: "good", message: t("editor.saved") });
     leave();
   });
 

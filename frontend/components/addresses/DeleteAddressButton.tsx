@@ -8,7 +8,7 @@ import { useDeleteAddress } from "@/hooks/useAddressChanges";
 import { useLanguage } from "@/hooks/useLanguage";
 import { errorMessage } from "@/lib/errors";
 import { askToConfirm } from "@/lib/stores/dialog";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 interface DeleteAddressButtonProps {
   address: Address;
@@ -31,7 +31,7 @@ export function DeleteAddressButton({ address, hasOpenOrder, onDeleted }: Delete
     if (!confirmed) return;
     deletion.mutate(address.id, {
       onSuccess() {
-        showToast({ tone: "good", message: t("remove.done") });
+        raiseToast({ tone: "good", message: t("remove.done") });
         onDeleted();
       },
     });

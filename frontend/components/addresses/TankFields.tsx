@@ -1,5 +1,5 @@
 import { COMMON_TANK_LITERS, mostLitersFor } from "@gas-delivery/domain/liters";
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import type { AddressInput } from "@gas-delivery/domain/schemas/address";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import type { SchemaForm } from "@/hooks/useSchemaForm";
 import { type AddressFormValues, typedCapacity } from "@/lib/addressForm";
 
-const SIZES = COMMON_TANK_LITERS.map((liters) => ({ value: liters, label: `${formatCount(liters)} L` }));
+const SIZES = COMMON_TANK_LITERS.map((liters) => ({ value: liters, label: `${groupThousands(liters)} L` }));
 
 export function TankFields({ form }: { form: SchemaForm<AddressFormValues, AddressInput> }) {
   const { t } = useTranslation("addresses");
@@ -32,7 +32,7 @@ export function TankFields({ form }: { form: SchemaForm<AddressFormValues, Addre
         label={t("tank.capacity")}
         placeholder={t("fields.optional")}
         hint={
-          capacity ? t("tank.safeFill", { liters: formatCount(mostLitersFor(capacity)) }) : t("tank.hint")
+          capacity ? t("tank.safeFill", { liters: groupThousands(mostLitersFor(capacity)) }) : t("tank.hint")
         }
         inputMode="numeric"
       />

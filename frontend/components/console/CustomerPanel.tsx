@@ -1,5 +1,5 @@
 import { streetLine } from "@gas-delivery/domain/address-text";
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import { formatPhone } from "@gas-delivery/domain/phone";
 import type { ConversationDetail } from "@gas-delivery/domain/schemas/chat";
 import { useTranslation } from "react-i18next";
@@ -10,7 +10,7 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import type { LinkedOrder } from "@/hooks/useThread";
-import { formatDateTime } from "@/lib/dates";
+import { formatDayAndTime } from "@/lib/dates";
 import { litersText, totalText, windowText } from "@/lib/orders/wording";
 
 interface CustomerPanelProps {
@@ -28,7 +28,7 @@ export function CustomerPanel({ conversation: { customer, orders }, onLink }: Cu
       <Card>
         <Text selectable>{customer.email}</Text>
         {customer.phone && <DetailRow label={t("phone")} value={formatPhone(customer.phone)} />}
-        <DetailRow label={t("points")} value={formatCount(customer.pointsBalance)} />
+        <DetailRow label={t("points")} value={groupThousands(customer.pointsBalance)} />
       </Card>
 
       <Text variant="heading">{t("lastOrders")}</Text>
@@ -42,7 +42,7 @@ export function CustomerPanel({ conversation: { customer, orders }, onLink }: Cu
             [
               litersText(ofOrders, order),
               ofOrders(`payment.method.${order.paymentMethod}`),
-              formatDateTime(order.createdAt),
+              formatDayAndTime(order.createdAt),
             ].join(" · "),
             order.address && streetLine(order.address),
             windowText(ofOrders, order),

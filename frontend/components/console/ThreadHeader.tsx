@@ -8,7 +8,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useCloseConversation } from "@/hooks/useConsole";
 import { errorMessage } from "@/lib/errors";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 import { columns } from "./columns";
 
@@ -31,8 +31,8 @@ export function ThreadHeader({
     closing.mutate(
       { lastSeen },
       {
-        onSuccess: (after) => (after.open ? showToast({ message: t("stillOpen") }) : onClosed()),
-        onError: (error) => showToast({ tone: "danger", message: errorMessage(error) }),
+        onSuccess: (after) => (after.open ? raiseToast({ message: t("stillOpen") }) : onClosed()),
+        onError: (error) => raiseToast({ tone: "danger", message: errorMessage(error) }),
       },
     );
 

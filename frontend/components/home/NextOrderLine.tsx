@@ -1,4 +1,4 @@
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import type { Home, HomeAddress } from "@gas-delivery/domain/schemas/home";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -31,14 +31,14 @@ export function NextOrderLine({ home, address }: NextOrderLineProps) {
       return (
         lastOrder &&
         t("lastTime", {
-          liters: formatCount(lastOrder.liters),
+          liters: groupThousands(lastOrder.liters),
           method: t(`methods.${lastOrder.paymentMethod}`),
         })
       );
     }
     const liters = reviewDraft(draft, address, home, null)?.amount.liters;
     if (!liters) return t("unfinishedPlain");
-    return t("unfinished", { liters: formatCount(liters), method: t(`methods.${draft.paymentMethod}`) });
+    return t("unfinished", { liters: groupThousands(liters), method: t(`methods.${draft.paymentMethod}`) });
   }
   const line = words();
   if (!line) return null;

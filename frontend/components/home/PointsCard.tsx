@@ -3,7 +3,7 @@ import { pointsWorth, SPEND_PER_POINT } from "@gas-delivery/domain/points";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
 import { countedPoints } from "@/lib/ordering/wording";
 
 interface PointsCardProps {
@@ -19,7 +19,7 @@ export function PointsCard({ balance, expireOn, onPress }: PointsCardProps) {
       ? t("points.howToEarn", { amount: formatPesos(SPEND_PER_POINT) })
       : [
           t("points.worth", { amount: formatPesos(pointsWorth(balance)) }),
-          expireOn && t("points.expire", { date: formatDate(expireOn) }),
+          expireOn && t("points.expire", { date: formatShortDate(expireOn) }),
         ];
   return (
     <ListRow

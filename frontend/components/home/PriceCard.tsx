@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/spacing";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
 
 interface PriceCardProps {
   zoneName: string;
@@ -29,7 +29,7 @@ export function PriceCard({ zoneName, price, children }: PriceCardProps) {
               {t("perLiter")}
             </Text>
           </Text>
-          <Text variant="detail">{t("since", { date: formatDate(price.effectiveFrom) })}</Text>
+          <Text variant="detail">{t("since", { date: formatShortDate(price.effectiveFrom) })}</Text>
         </View>
       </View>
       {children}

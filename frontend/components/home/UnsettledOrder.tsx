@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/Notice";
 import { useLostOrder, useUnpaidOrder } from "@/hooks/useUnsettledOrder";
 import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
 import { foundNews } from "@/lib/ordering/wording";
-import { showToast } from "@/lib/stores/toast";
+import { raiseToast } from "@/lib/stores/toast";
 
 /** Follows up an order whose reply was lost or whose card was left unpaid, once the sheet is no longer doing so. */
 export function UnsettledOrder() {
@@ -16,7 +16,7 @@ export function UnsettledOrder() {
 
   useUnpaidOrder(active);
   const lost = useLostOrder(active, (order) =>
-    showToast({
+    raiseToast({
       tone: "info",
       message: foundNews(order),
       onPress: () => navigation.navigate("OrderDetail", { orderId: order.id }),

@@ -1,4 +1,4 @@
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -39,7 +39,7 @@ export function DraftRemarks({ onStartOver, movedTo, onItsWay }: DraftRemarksPro
         <Remark
           icon="truck-delivery-outline"
           tone="warning"
-          text={t("alreadyOnItsWay", { liters: formatCount(onItsWay.litersRequested) })}
+          text={t("alreadyOnItsWay", { liters: groupThousands(onItsWay.litersRequested) })}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import { MAX_DISCOUNT_PERCENT, pointsWorth } from "@gas-delivery/domain/points";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,7 +31,10 @@ export const PointsSwitch = memo(function PointsSwitch({
     ];
     if (isOn)
       lines.push(
-        t("points.beforeAfter", { before: formatCount(available), after: formatCount(available - usable) }),
+        t("points.beforeAfter", {
+          before: groupThousands(available),
+          after: groupThousands(available - usable),
+        }),
       );
     if (usable < available) lines.push(t("points.capped", { percent: MAX_DISCOUNT_PERCENT }));
     return lines.join("\n");

@@ -1,5 +1,5 @@
 import { gaugeRise, mostLitersFor } from "@gas-delivery/domain/liters";
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -24,7 +24,7 @@ export function TankLevel({ capacity, amount: { mode, liters, level }, onUseLimi
   const isOver = liters !== null && liters > limit;
 
   function headline() {
-    if (liters === null) return t("tank.size", { capacity: formatCount(capacity) });
+    if (liters === null) return t("tank.size", { capacity: groupThousands(capacity) });
     if (level === null || level + rise > 100) return t("tank.rise", { percent: rise });
     return t("tank.fromTo", { from: level, to: level + rise });
   }
@@ -34,7 +34,7 @@ export function TankLevel({ capacity, amount: { mode, liters, level }, onUseLimi
       {isOver ? (
         <Button
           variant="secondary"
-          label={t("amount.useLimit", { liters: formatCount(limit) })}
+          label={t("amount.useLimit", { liters: groupThousands(limit) })}
           onPress={() => onUseLimit(limit)}
           style={styles.beside}
         />
@@ -44,7 +44,7 @@ export function TankLevel({ capacity, amount: { mode, liters, level }, onUseLimi
           <Text variant="detail">
             {mode === "gauge" && liters !== null
               ? t("tank.accuracy")
-              : t("tank.limit", { liters: formatCount(limit) })}
+              : t("tank.limit", { liters: groupThousands(limit) })}
           </Text>
         </View>
       )}

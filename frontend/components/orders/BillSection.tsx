@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useTranslation } from "react-i18next";
 
@@ -18,7 +18,7 @@ export function BillSection({ order }: { order: Order }) {
   const repriced = order.pricePerLiter !== order.quotedPricePerLiter;
   const mayChange = order.scheduledDate !== null && ["pending_payment", "scheduled"].includes(order.status);
   const openTotal = mayChange ? t("bill.estimate") : t("bill.total");
-  const liters = (bill: Bill) => t("liters", { liters: formatCount(bill.liters) });
+  const liters = (bill: Bill) => t("liters", { liters: groupThousands(bill.liters) });
 
   return (
     <Section caption={t("bill.title")} testID="order-bill">
@@ -47,7 +47,7 @@ function Sum({ bill, price, totalLabel }: { bill: Bill; price: string; totalLabe
   return (
     <>
       <DetailRow
-        label={t("bill.gas", { liters: formatCount(bill.liters), price })}
+        label={t("bill.gas", { liters: groupThousands(bill.liters), price })}
         value={formatPesos(bill.gas)}
       />
       {bill.discount > 0 && (

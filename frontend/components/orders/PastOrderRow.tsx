@@ -4,7 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
 import { countedPoints } from "@/lib/ordering/wording";
 import { dotted, litersText, totalText } from "@/lib/orders/wording";
 
@@ -25,7 +25,7 @@ export const PastOrderRow = memo(function PastOrderRow({ order }: { order: Order
       tone={tone}
       title={dotted(litersText(t, order), order.address?.label)}
       amount={order.status === "cancelled" ? undefined : totalText(order)}
-      details={dotted(t("number", { number }), formatDate(closedAt))}
+      details={dotted(t("number", { number }), formatShortDate(closedAt))}
       pill={{ label: dotted(t(`status.${order.status}`), earned), tone }}
       onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
     />

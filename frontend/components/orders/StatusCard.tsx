@@ -1,4 +1,4 @@
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import { isOpen, PAYMENT_MINUTES } from "@gas-delivery/domain/order-status";
 import { WINDOWS, windowTimes } from "@gas-delivery/domain/schedule";
 import type { Order } from "@gas-delivery/domain/schemas/order";
@@ -76,9 +76,10 @@ function newsOf(t: TFunction<"orders">, order: Order): string {
     case "delivered": {
       const { litersRequested: requested } = order;
       const delivered = order.litersDelivered ?? requested;
-      const liters = formatCount(delivered);
-      if (delivered < requested) return t("news.short", { liters, requested: formatCount(requested) });
-      if (delivered > requested) return t("news.long", { liters, extra: formatCount(delivered - requested) });
+      const liters = groupThousands(delivered);
+      if (delivered < requested) return t("news.short", { liters, requested: groupThousands(requested) });
+      if (delivered > requested)
+        return t("news.long", { liters, extra: groupThousands(delivered - requested) });
       return t("news.delivered", { liters });
     }
     default:

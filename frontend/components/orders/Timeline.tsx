@@ -7,7 +7,7 @@ import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { colors } from "@/constants/colors";
 import { iconSize, radius, space, stroke } from "@/constants/spacing";
-import { formatDateTime } from "@/lib/dates";
+import { formatDayAndTime } from "@/lib/dates";
 import { type Step, stepsOf } from "@/lib/orders/steps";
 
 /** What has happened to an order and when, then the steps to come. */
@@ -21,7 +21,7 @@ export function Timeline({ order }: { order: Order }) {
         // On an order that was paid since, "Awaiting payment" would read as a debt.
         const waitIsOver = step.status === "pending_payment" && order.status !== step.status;
         const label = waitIsOver ? t("received") : t(`status.${step.status}`);
-        const when = step.at ? formatDateTime(step.at) : t("toCome");
+        const when = step.at ? formatDayAndTime(step.at) : t("toCome");
         return (
           <View
             key={step.status}

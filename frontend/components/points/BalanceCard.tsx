@@ -11,7 +11,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { colors } from "@/constants/colors";
 import { radius, space } from "@/constants/spacing";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
 import { countedPoints } from "@/lib/ordering/wording";
 import { signedCount } from "@/lib/orders/wording";
 
@@ -39,7 +39,7 @@ export function BalanceCard({ statement }: { statement: PointsPage }) {
       {expiresOn && (
         <Notice
           icon="clock-outline"
-          title={t("expires.title", { date: formatDate(expiresOn) })}
+          title={t("expires.title", { date: formatShortDate(expiresOn) })}
           message={t("expires.message")}
         />
       )}

@@ -1,4 +1,4 @@
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import type { MovementType, PointsMovement } from "@gas-delivery/domain/schemas/points";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import type { IconName } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/colors";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
 import { dotted, signedCount } from "@/lib/orders/wording";
 
 const looks: Record<MovementType, { icon: IconName; tone: Tone }> = {
@@ -21,7 +21,7 @@ export const MovementRow = memo(function MovementRow({ movement }: { movement: P
   const { t } = useTranslation(["points", "orders"]);
   const navigation = useNavigation();
   const { cause, points, balanceAfter, orderId, orderNumber: number } = movement;
-  const balances = { before: formatCount(balanceAfter - points), after: formatCount(balanceAfter) };
+  const balances = { before: groupThousands(balanceAfter - points), after: groupThousands(balanceAfter) };
 
   return (
     <ListRow
@@ -32,7 +32,7 @@ export const MovementRow = memo(function MovementRow({ movement }: { movement: P
       amountTone={points > 0 ? "good" : "primary"}
       details={[
         cause !== "delivered" && cause !== "ordered" && t(`why.${cause}`),
-        dotted(number !== null && t("orders:number", { number }), formatDate(movement.createdAt)),
+        dotted(number !== null && t("orders:number", { number }), formatShortDate(movement.createdAt)),
       ]}
       pill={{ label: t("beforeAfter", balances) }}
       onPress={orderId ? () => navigation.navigate("OrderDetail", { orderId }) : undefined}

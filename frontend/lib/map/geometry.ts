@@ -1,6 +1,6 @@
 import type { Pin } from "@gas-delivery/domain/geo";
 import { partsOf } from "@gas-delivery/domain/geojson";
-import { formatCount } from "@gas-delivery/domain/money";
+import { groupThousands } from "@gas-delivery/domain/money";
 import type { Zone } from "@gas-delivery/domain/schemas/zone";
 
 /** What a map looks at. `spanKm` is the length of its shorter side; left out, the zoom stays as it is. */
@@ -40,7 +40,7 @@ export function compassPoint({ northKm, eastKm }: Offset) {
   return COMPASS.at(eighths) ?? "n";
 }
 
-export const formatKm = (km: number): string => `${formatCount(Number(km.toFixed(km < 100 ? 1 : 0)))} km`;
+export const formatKm = (km: number): string => `${groupThousands(Number(km.toFixed(km < 100 ? 1 : 0)))} km`;
 
 /** "350 m", "2.4 km", "1,083 km" */
 export function formatDistance(km: number): string {

@@ -1,6 +1,6 @@
 import { MAX_LITERS, MIN_LITERS, SAFE_FILL_PERCENT } from "@gas-delivery/domain/liters";
 import { messageFor } from "@gas-delivery/domain/messages";
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import { type DeliveryWindow, MAX_DAYS_AHEAD, MAX_SCHEDULED_ORDERS } from "@gas-delivery/domain/schedule";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 
@@ -35,7 +35,7 @@ export function amountError({ amount: { mode, problem }, supply: { price } }: Re
 
 export function amountHint({ amount, quote }: Review): string | undefined {
   if (amount.liters === null || !quote) return i18n.t(`ordering:amount.prompts.${amount.mode}`);
-  const liters = formatCount(amount.liters);
+  const liters = groupThousands(amount.liters);
   if (amount.mode === "pesos")
     return i18n.t("ordering:amount.buys", { liters, amount: formatPesos(quote.subtotal) });
   if (amount.mode === "gauge") return i18n.t("ordering:amount.fills", { liters, percent: SAFE_FILL_PERCENT });
@@ -58,4 +58,4 @@ export function foundNews({ status, number }: Order) {
 }
 
 /** What an i18next plural needs to show a count with its thousands grouped. */
-export const countedPoints = (count: number) => ({ count, points: formatCount(count) });
+export const countedPoints = (count: number) => ({ count, points: groupThousands(count) });

@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import type { TFunction } from "i18next";
 
@@ -8,7 +8,7 @@ type Translate = TFunction<"orders">;
 
 /** The liters delivered, or until then those ordered. */
 export const litersText = (t: Translate, order: Order) =>
-  t("liters", { liters: formatCount(order.litersDelivered ?? order.litersRequested) });
+  t("liters", { liters: groupThousands(order.litersDelivered ?? order.litersRequested) });
 
 export const totalText = (order: Order) => formatPesos(order.finalTotal ?? order.total);
 
@@ -24,4 +24,4 @@ export const dotted = (...parts: (string | false | undefined)[]) => parts.filter
 
 /** "+98" or "−200" */
 export const signedCount = (count: number) =>
-  count < 0 ? `−${formatCount(-count)}` : `${count > 0 ? "+" : ""}${formatCount(count)}`;
+  count < 0 ? `−${groupThousands(-count)}` : `${count > 0 ? "+" : ""}${groupThousands(count)}`;

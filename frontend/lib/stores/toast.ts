@@ -10,6 +10,6 @@ export interface Toast {
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Shows a message at the top for a few seconds, in place of any that is there. */
-export const showToast = (toast: Toast) => useToastStore.setState({ toast: { ...toast } });
+export const raiseToast = (toast: Toast) => useToastStore.setState({ toast: { ...toast } });
 
 export const dismissToast = () => useToastStore.setState({ toast: null });

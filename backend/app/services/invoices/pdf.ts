@@ -1,4 +1,4 @@
-import { formatCount, formatPesos } from "@gas-delivery/domain/money";
+import { groupThousands, formatPesos } from "@gas-delivery/domain/money";
 import { findRegime, USE_NAMES } from "@gas-delivery/domain/tax-catalog";
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
@@ -122,7 +122,7 @@ function drawSale(pdf: Pdf, { invoice, item, tax, discount }: StampedCfdi): void
         ["body", `Clave ${item.ClaveProdServ}, objeto de impuesto`],
       ],
     },
-    figure(0, ["caption", "CANTIDAD"], ["body", `${formatCount(item.Cantidad)} ${item.ClaveUnidad}`]),
+    figure(0, ["caption", "CANTIDAD"], ["body", `${groupThousands(item.Cantidad)} ${item.ClaveUnidad}`]),
     figure(1, ["caption", "VALOR UNITARIO"], ["body", `$${item.ValorUnitario}`]),
     figure(2, ["caption", "IMPORTE"], ["body", formatPesos(item.Importe)]),
   );

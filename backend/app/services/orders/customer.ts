@@ -18,7 +18,7 @@ const selectPage = selectOrders(
   param("fetch"),
 );
 
-export async function listOrders(ctx: Context, userId: string, query: OrdersQuery): Promise<Page<Order>> {
+export async function listOwnOrders(ctx: Context, userId: string, query: OrdersQuery): Promise<Page<Order>> {
   const rows = await (query.idempotencyKey === undefined
     ? selectPage(ctx.db, { userId, ...pageBounds(query) })
     : ordersWithKey(ctx.db, userId, query.idempotencyKey));
