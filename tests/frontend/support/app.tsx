@@ -3,6 +3,10 @@ import { cleanup, render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { App } from "@/app/App";
+// Compiled now: with a cold cache, loading these on demand would use up a test's wait.
+import "@/app/navigation/OrderSheetRoute";
+import "@/app/navigation/signedInParts";
+import "@/components/map/MapCanvas";
 import { setOnline } from "@/lib/stores/connection";
 import { beginSession, endSession } from "@/lib/stores/session";
 
