@@ -85,6 +85,7 @@ test.each([
 ])("when %s, a message is queued and goes only on a tap", async (_, setUp) => {
   setUp(false);
   await send();
+  await wait(60_000);
   await retry();
   await wait(60_000);
   setUp(true);
@@ -102,9 +103,19 @@ test.each([
 test("a tap just before the socket is back is not wasted", async () => {
   socket.setConnected(false);
   await send();
+  await wait(60_000);
   await retry();
   socket.setConnected(true);
-  await wait(1);
+  await wait(51);
+  expect(onSent).toHaveBeenCalledTimes(1);
+});
+
+test("a message written online just after the app opens waits for the socket", async () => {
+  useLiveStore.setState({ socket: null });
+  await send();
+  await wait(1_000);
+  useLiveStore.setState({ socket });
+  await wait(51);
   expect(onSent).toHaveBeenCalledTimes(1);
 });
 
@@ -133,7 +144,7 @@ test("the outbox survives a restart, and never reaches the next account", async 
   await endSession();
   await signIn("beto");
   socket.setConnected(true);
-  await wait(1);
+  await wait(60_000);
   expect(unsent()).toEqual([]);
   expect(socket.emitted).toEqual([]);
 });

@@ -3,12 +3,13 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
 import { probeServer } from "@/lib/api/health";
-import { connectedSocket, type LiveSocket, useLiveStore } from "@/lib/live";
+import { connectedSocket, type LiveSocket } from "@/lib/live";
 import { isOnline } from "@/lib/stores/connection";
 import { createAccountStore } from "@/lib/stores/createAccountStore";
 
 const ACKNOWLEDGEMENT_MS = 8_000;
-const RECONNECTION_MS = 3_000;
+const CONNECTION_MS = 3_000;
+const LOOK_EVERY_MS = 50;
 
 type WrittenMessage = Pick<ChatMessage, "conversationId" | "senderRole" | "text" | "orderId" | "orderNumber">;
 
@@ -60,20 +61,10 @@ export function settleOutbox(stored: ChatMessage[]) {
 /** A socket can still call itself connected after the network has gone. */
 const usableSocket = () => (isOnline() ? connectedSocket() : null);
 
-/** A tap on "retry" often comes just as the network is back, a moment before the socket is. */
-async function socketAfterReconnecting(): Promise<LiveSocket | null> {
-  if (!isOnline()) await probeServer();
-  const { socket } = useLiveStore.getState();
-  if (isOnline() && socket && !socket.connected) {
-    await new Promise<void>((resolve) => {
-      const stopWaiting = () => {
-        clearTimeout(timer);
-        socket.off("connect", stopWaiting);
-        resolve();
-      };
-      const timer = setTimeout(stopWaiting, RECONNECTION_MS);
-      socket.on("connect", stopWaiting);
-    });
+/** A tap often comes just after the app opens or the network returns, a moment before the socket is up. */
+async function socketOnceConnected(): Promise<LiveSocket | null> {
+  for (let waited = 0; waited < CONNECTION_MS && isOnline() && !connectedSocket(); waited += LOOK_EVERY_MS) {
+    await new Promise((resolve) => setTimeout(resolve, LOOK_EVERY_MS));
   }
   return usableSocket();
 }
@@ -100,17 +91,18 @@ async function attempt(clientId: string, work: () => Promise<void>) {
   useAttempts.setState(({ clientIds }) => ({ clientIds: clientIds.filter((each) => each !== clientId) }));
 }
 
-/** Saves the message, and sends it if there is a connection at this moment. */
+/** Saves the message, and sends it unless the phone is offline. */
 export function sendMessage(written: WrittenMessage, onSent: OnSent): Promise<void> {
   const clientId = randomUUID();
   changeOutbox((unsent) => [...unsent, { ...written, clientId, state: "queued", refusal: null }]);
-  return attempt(clientId, () => transmit(usableSocket(), clientId, onSent));
+  return attempt(clientId, async () => transmit(await socketOnceConnected(), clientId, onSent));
 }
 
 /** Sends it again under the same client id, so the server stores it once however many attempts arrive. */
 export function retryMessage(clientId: string, onSent: OnSent): Promise<void> {
   return attempt(clientId, async () => {
     mark(clientId, "queued");
-    await transmit(await socketAfterReconnecting(), clientId, onSent);
+    if (!isOnline()) await probeServer();
+    await transmit(await socketOnceConnected(), clientId, onSent);
   });
 }
