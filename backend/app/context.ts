@@ -28,6 +28,7 @@ export type Announcement = {
 export interface Live {
   toUser(userId: string, ...event: Announcement): void;
   toUsers(userIds: string[], ...event: Announcement): void;
+  toCustomers(...event: Announcement): void;
   toAgents(...event: Announcement): void;
   disconnectUser(userId: string, exceptSessionId?: string): void;
   disconnectSession(sessionId: string): void;

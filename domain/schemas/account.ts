@@ -36,7 +36,11 @@ export const loginInput = z.object({
 });
 export type Credentials = z.infer<typeof loginInput>;
 
-export const refreshInput = z.object({ refreshToken: z.string().max(200) });
+export const refreshInput = z.object({
+  refreshToken: z.string().max(200),
+  retryKey: z.string().min(16).max(200).nullish().describe("Random, and stored before the request is sent"),
+});
+export type RefreshInput = z.infer<typeof refreshInput>;
 
 export const nameInput = lineInput(100);
 export const phoneInput = z

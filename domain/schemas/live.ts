@@ -7,6 +7,8 @@ export interface ServerEvents {
   "order:changed": (order: Order) => void;
   /** Something else of this customer's changed, such as coverage or an expired balance. */
   "account:changed": () => void;
+  /** To every customer at once: a zone or its prices changed. Wait a random while before fetching. */
+  "zones:changed": () => void;
   "notification:new": (notification: AppNotification) => void;
   "message:new": (message: ChatMessage) => void;
   "agent:typing": (event: { conversationId: string }) => void;

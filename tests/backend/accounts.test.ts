@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { resetCodes, tokens, users } from "../../backend/app/db/schema/accounts";
 import { DAY, MINUTE } from "../../backend/app/lib/time";
+import { identify } from "../../backend/app/services/accounts/callers";
 import { accountCalls, newEmail } from "../support/accounts";
 import { backendForFile, refusalOf } from "../support/backend";
 import { ok, PASSWORD } from "../support/client";
@@ -9,7 +11,7 @@ import { openSocket } from "../support/sockets";
 const backend = await backendForFile();
 const { anonymous, backoffice, ctx } = backend;
 const { newCustomer, logIn, statusWith, wait } = accountCalls(backend);
-const refresh = ({ refreshToken }) => anonymous.post("/auth/refresh", { refreshToken });
+const refresh = ({ refreshToken }, retryKey?) => anonymous.post("/auth/refresh", { refreshToken, retryKey });
 
 describe("signing up and in", () => {
   test("an e-mail ignores case and outer spaces", async () => {
@@ -131,6 +133,23 @@ describe("sessions", () => {
     expect((await refresh({ refreshToken: session.accessToken })).status).toBe(401);
   });
 
+  test("tokens that are looked up together each get their own answer, and none is remembered", async () => {
+    const [first, second] = [await newCustomer(), await newCustomer()];
+    const holders = () =>
+      Promise.all(
+        [second.session.accessToken, "unknown", first.session.accessToken, second.session.accessToken].map(
+          (token) =>
+            identify(ctx, token).then(
+              ({ user }) => user.id,
+              ({ code }) => code,
+            ),
+        ),
+      );
+    expect(await holders()).toEqual([second.id, "unauthorized", first.id, second.id]);
+    await ok(anonymous.post("/auth/logout", { refreshToken: second.session.refreshToken }));
+    expect(await holders()).toEqual(["unauthorized", "unauthorized", first.id, "unauthorized"]);
+  });
+
   test("signing out ends that session and its socket, and no other", async () => {
     const { session, email } = await newCustomer();
     const other = await ok(logIn(email));
@@ -162,6 +181,72 @@ describe("sessions", () => {
     expect(left.filter(({ userId }) => userId === id).map(({ kind }) => kind)).toEqual(["refresh"]);
     expect(await ctx.db.sql.$count(resetCodes)).toBe(0);
     expect((await refresh(session)).status).toBe(200);
+  });
+});
+
+describe("a refresh sent with a retry key", () => {
+  async function afterLostReply() {
+    const customer = await newCustomer();
+    const key = randomUUID();
+    await ok(refresh(customer.session, key));
+    wait(90 * DAY);
+    await backend.catchUp();
+    return { ...customer, key };
+  }
+
+  test("can be repeated months later, again and again, until a newer token is used", async () => {
+    const { session, key } = await afterLostReply();
+    await ok(refresh(session, key));
+    wait(DAY);
+    const received = await ok(refresh(session, key));
+    expect(await statusWith(received)).toBe(200);
+    await ok(refresh(received));
+    expect((await refresh(session, key)).status).toBe(401);
+  });
+
+  test("does nothing for whoever holds only the token, or only the key", async () => {
+    const { session, key } = await afterLostReply();
+    const tries = [
+      refresh(session),
+      refresh(session, randomUUID()),
+      refresh({ refreshToken: "another" }, key),
+      refresh({ refreshToken: JSON.stringify([session.refreshToken, key]) }),
+    ];
+    expect((await Promise.all(tries)).map(({ status }) => status)).toEqual([401, 401, 401, 401]);
+  });
+
+  test("holds for each of two tabs that refreshed together", async () => {
+    const { session } = await newCustomer();
+    const keys = [randomUUID(), randomUUID()];
+    await Promise.all(keys.map((key) => ok(refresh(session, key))));
+    wait(DAY);
+    for (const key of keys) expect(await statusWith(await ok(refresh(session, key)))).toBe(200);
+  });
+
+  test.each([
+    [
+      "signing out",
+      ({ session: { refreshToken }, key }) => anonymous.post("/auth/logout", { refreshToken, retryKey: key }),
+    ],
+    [
+      "a password reset",
+      async ({ email }) => {
+        const { code } = await ok(backoffice.post("/backoffice/reset-codes", { email }));
+        return anonymous.post("/auth/reset-password", { email, code, newPassword: PASSWORD });
+      },
+    ],
+  ])("is ended by %s", async (_, end) => {
+    const customer = await afterLostReply();
+    await ok(end(customer));
+    expect((await refresh(customer.session, customer.key)).status).toBe(401);
+  });
+
+  test("is refused if the key is short enough to guess", async () => {
+    const { session } = await newCustomer();
+    expect(await refusalOf(refresh(session, "1234"))).toMatchObject({
+      code: "invalid_input",
+      field: "retryKey",
+    });
   });
 });
 

@@ -1,7 +1,8 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { backendForFile, refusalOf } from "../support/backend";
 import { INSIDE, ok } from "../support/client";
 import { box, polygon } from "../support/shapes";
+import { closeSockets, openSocket } from "../support/sockets";
 
 const backend = await backendForFile();
 const { backoffice, setPrice } = backend;
@@ -107,4 +108,22 @@ describe("stations", () => {
     );
     expect(refusal).toMatchObject({ field: "zoneId", message: "There is no zone with the id nowhere." });
   });
+});
+
+test("customers hear of a price or zone that changes today, and not of one loaded ahead or rehearsed", async () => {
+  onTestFinished(closeSockets);
+  const listener = await openSocket(backend.url, await backend.addCustomer());
+  const items = [{ zoneId: "queretaro", effectiveFrom: "2020-02-01", pricePerLiter: "10.30" }];
+  const load = (query) =>
+    ok(backoffice.post(`/backoffice/imports/prices${query}`, { items, confirmJumps: true }));
+  /** The message's acknowledgement follows every earlier event on the socket. */
+  const heardSoFar = () => listener.say("Hola").then(() => listener.heard("zones:changed").length);
+
+  await setPrice("10.90", "2040-01-01");
+  await load("?dryRun=true");
+  expect(await heardSoFar()).toBe(0);
+  await setPrice("10.20");
+  await load("");
+  await backend.addZone({ name: "Santiago de Querétaro", price: null });
+  expect(await heardSoFar()).toBe(3);
 });

@@ -2,7 +2,7 @@ import type { FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { Refusal } from "../lib/refusal";
 import { sameSecret } from "../lib/secrets";
-import { identify, type Caller } from "../services/accounts/sessions";
+import { identify, type Caller } from "../services/accounts/callers";
 import type { App } from "./router";
 
 /** `account` is any signed-in customer or agent. */

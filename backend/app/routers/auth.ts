@@ -40,18 +40,21 @@ export const authRouter: Router = (app, ctx) => {
       config,
       schema: {
         summary: "Trade a refresh token for new tokens",
+        description:
+          "The token stops working 2 minutes after its first use. Sent with a `retryKey`, " +
+          "the same request can be repeated until a newer refresh token is used.",
         body: refreshInput,
         response: { 200: tokensSchema },
       },
     },
-    ({ body }) => refreshSession(ctx, body.refreshToken),
+    ({ body }) => refreshSession(ctx, body),
   );
 
   app.post(
     "/auth/logout",
     { config, schema: { summary: "End a session", body: refreshInput, response: noContent } },
     async ({ body }, reply) => {
-      await endSession(ctx, body.refreshToken);
+      await endSession(ctx, body);
       return reply.code(204).send();
     },
   );

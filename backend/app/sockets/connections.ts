@@ -1,7 +1,7 @@
 import type { Context } from "../context";
 import { Refusal } from "../lib/refusal";
 import { SECOND } from "../lib/time";
-import { identify } from "../services/accounts/sessions";
+import { identify } from "../services/accounts/callers";
 import { standingSessions } from "../services/chat/live-sessions";
 import { acceptChat } from "./chat";
 import { rooms, type LiveServer } from "./live";
@@ -34,11 +34,7 @@ export function acceptConnections(io: LiveServer, ctx: Context): void {
 
   io.on("connection", (socket) => {
     const { user, sessionId } = socket.data.caller;
-    void socket.join([
-      rooms.user(user.id),
-      rooms.session(sessionId),
-      ...(user.role === "agent" ? [rooms.agents] : []),
-    ]);
+    void socket.join([rooms.user(user.id), rooms.session(sessionId), rooms[user.role]]);
     acceptChat(socket, ctx);
   });
 

@@ -1,7 +1,7 @@
 import type { ClientEvents, ServerEvents } from "@gas-delivery/domain/schemas/live";
 import { Server, type Socket } from "socket.io";
 import type { Announcement, Live } from "../context";
-import type { Caller } from "../services/accounts/sessions";
+import type { Caller } from "../services/accounts/callers";
 
 type Session = { caller: Caller };
 export type Delivery = { rooms: string[]; event: Announcement };
@@ -12,7 +12,8 @@ export type LiveSocket = Socket<ClientEvents, ServerEvents, InstanceEvents, Sess
 const MAX_PACKET_BYTES = 32 * 1024;
 
 export const rooms = {
-  agents: "agents",
+  agent: "agents",
+  customer: "customers",
   user: (userId: string) => `user:${userId}`,
   session: (sessionId: string) => `session:${sessionId}`,
 };
@@ -36,7 +37,8 @@ export function liveOver(io: LiveServer, relay?: (delivery: Delivery) => void): 
   return {
     toUser: (userId, ...event) => announce({ rooms: [rooms.user(userId)], event }),
     toUsers: (userIds, ...event) => announce({ rooms: userIds.map(rooms.user), event }),
-    toAgents: (...event) => announce({ rooms: [rooms.agents], event }),
+    toCustomers: (...event) => announce({ rooms: [rooms.customer], event }),
+    toAgents: (...event) => announce({ rooms: [rooms.agent], event }),
     disconnectUser: (userId, exceptSessionId) =>
       io
         .in(rooms.user(userId))

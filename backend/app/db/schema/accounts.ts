@@ -31,12 +31,15 @@ export const users = pgTable(
 );
 export type UserRow = typeof users.$inferSelect;
 
-/** Access and refresh tokens, by their SHA-256. Those of one sign-in share a session id. */
+/** A `retry` is a used refresh token together with the key that its user sent. */
+export type TokenKind = "access" | "refresh" | "retry";
+
+/** Tokens, by their SHA-256. Those of one sign-in share a session id. */
 export const tokens = pgTable(
   "tokens",
   {
     hash: text().primaryKey(),
-    kind: text().$type<"access" | "refresh">().notNull(),
+    kind: text().$type<TokenKind>().notNull(),
     sessionId: uuid().notNull(),
     userId: uuid()
       .notNull()

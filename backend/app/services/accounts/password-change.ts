@@ -3,7 +3,7 @@ import type { Context } from "../../context";
 import { invalidField } from "../../lib/refusal";
 import { replacePassword } from "./identity";
 import { hashPassword, passwordMatches } from "./passwords";
-import type { Caller } from "./sessions";
+import type { Caller } from "./callers";
 import { guess } from "./throttle";
 import { lockCaller } from "./users";
 

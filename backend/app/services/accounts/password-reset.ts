@@ -98,7 +98,7 @@ export function resetPassword(
       const sameCode = and(eq(resetCodes.userId, user.id), eq(resetCodes.codeHash, stored.codeHash));
       if ((await tx.sql.$count(resetCodes, sameCode)) === 0) throw wrongCode();
       await replacePassword(ctx, tx, user.id, passwordHash);
-      return { ...(await issueTokens(ctx, tx, user.id)), user: presentUser(user) };
+      return { ...(await issueTokens(ctx, tx, user)), user: presentUser(user) };
     });
   });
 }

@@ -1,105 +1,91 @@
-import type { Tokens } from "@gas-delivery/domain/schemas/account";
-import { and, eq, gt, lte, ne, sql } from "drizzle-orm";
+import type { RefreshInput, Tokens } from "@gas-delivery/domain/schemas/account";
+import { and, eq, gt, lte, ne, or } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../context";
-import type { Reader, Tx } from "../../db/database";
-import { tokens, users, type UserRow } from "../../db/schema/accounts";
-import { param, statement } from "../../db/statement";
+import type { Tx } from "../../db/database";
+import { tokens, type TokenKind, type UserRow } from "../../db/schema/accounts";
 import { Refusal } from "../../lib/refusal";
 import { newSecret, sha256 } from "../../lib/secrets";
 import { DAY, later, MINUTE } from "../../lib/time";
+import { holdersOf, type Caller } from "./callers";
 import { lockCaller, lockUser } from "./users";
 
 const ACCESS_LIFE = 15 * MINUTE;
 /** Households order every month or two, and should find themselves still signed in. */
 const REFRESH_LIFE = 365 * DAY;
-/** How long a used refresh token still works, in case the reply that replaced it was lost. */
+/** How long a used refresh token still works by itself: for a quick retry, or a second tab. */
 const ROTATION_GRACE = 2 * MINUTE;
 
-export interface Caller {
-  user: UserRow;
-  sessionId: string;
+function tokenRow(kind: TokenKind, secret: string, { user, sessionId }: Caller, now: Date) {
+  const expiresAt = later(now, kind === "access" ? ACCESS_LIFE : REFRESH_LIFE);
+  return { hash: sha256(secret), kind, sessionId, userId: user.id, expiresAt };
 }
-
-const selectHolder = statement((db) =>
-  db
-    .select({ user: users, sessionId: tokens.sessionId })
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .where(
-      and(eq(tokens.hash, param("hash")), eq(tokens.kind, param("kind")), gt(tokens.expiresAt, param("now"))),
-    ),
-);
-
-async function holderOf(
-  ctx: Context,
-  reader: Reader,
-  kind: "access" | "refresh",
-  token: string,
-): Promise<Caller> {
-  const [caller] = await selectHolder(reader, {
-    hash: sha256(token),
-    kind,
-    now: ctx.clock.now().toISOString(),
-  });
-  if (!caller) throw new Refusal("unauthorized");
-  return caller;
-}
-
-/** Tokens are looked up on every request, so that ending a session takes effect at once on every instance. */
-export const identify = (ctx: Context, accessToken: string): Promise<Caller> =>
-  holderOf(ctx, ctx.db, "access", accessToken);
 
 export async function issueTokens(
   ctx: Context,
   tx: Tx,
-  userId: string,
+  user: UserRow,
   sessionId: string = randomUUID(),
 ): Promise<Tokens> {
   const now = ctx.clock.now();
   const issued = { accessToken: newSecret(), refreshToken: newSecret() };
-  await tx.sql.insert(tokens).values([
-    {
-      hash: sha256(issued.accessToken),
-      kind: "access",
-      sessionId,
-      userId,
-      expiresAt: later(now, ACCESS_LIFE),
-    },
-    {
-      hash: sha256(issued.refreshToken),
-      kind: "refresh",
-      sessionId,
-      userId,
-      expiresAt: later(now, REFRESH_LIFE),
-    },
-  ]);
+  await tx.sql
+    .insert(tokens)
+    .values([
+      tokenRow("access", issued.accessToken, { user, sessionId }, now),
+      tokenRow("refresh", issued.refreshToken, { user, sessionId }, now),
+    ]);
   return issued;
 }
 
-export function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+const retrySecret = ({ refreshToken, retryKey }: RefreshInput) => JSON.stringify([refreshToken, retryKey]);
+
+const ofSession = ({ user, sessionId }: Caller) =>
+  and(eq(tokens.userId, user.id), eq(tokens.sessionId, sessionId));
+
+/** The session of a refresh token that still works, or that was last used with this same key. */
+async function sessionOf(ctx: Context, tx: Tx, input: RefreshInput): Promise<Caller> {
+  let [caller] = await holdersOf(ctx, tx, "refresh", [input.refreshToken]);
+  if (!caller && input.retryKey) [caller] = await holdersOf(ctx, tx, "retry", [retrySecret(input)]);
+  if (!caller) throw new Refusal("unauthorized");
+  return caller;
+}
+
+/**
+ * A used token dies after a short grace. Whoever used it with a `retryKey` can repeat that very request
+ * however late, until the session's next rotation shows that an answer did arrive.
+ */
+export function refreshSession(ctx: Context, input: RefreshInput): Promise<Tokens> {
   return ctx.db.transaction(async (tx) => {
-    const { user, sessionId } = await holderOf(ctx, tx, "refresh", refreshToken);
-    await lockCaller(tx, user.id);
+    await lockCaller(tx, (await sessionOf(ctx, tx, input)).user.id);
     // The session may have ended while this waited for the lock.
-    await holderOf(ctx, tx, "refresh", refreshToken);
+    const caller = await sessionOf(ctx, tx, input);
     const now = ctx.clock.now();
-    const ofSession = and(eq(tokens.userId, user.id), eq(tokens.sessionId, sessionId));
-    await tx.sql.delete(tokens).where(and(ofSession, lte(tokens.expiresAt, now)));
-    await tx.sql
+    const graceEnd = later(now, ROTATION_GRACE);
+    const rotated = await tx.sql
       .update(tokens)
-      .set({ expiresAt: sql`least(${tokens.expiresAt}, ${later(now, ROTATION_GRACE).toISOString()})` })
-      .where(eq(tokens.hash, sha256(refreshToken)));
-    return issueTokens(ctx, tx, user.id, sessionId);
+      .set({ expiresAt: graceEnd })
+      .where(and(eq(tokens.hash, sha256(input.refreshToken)), gt(tokens.expiresAt, graceEnd)))
+      .returning({ hash: tokens.hash });
+
+    const superseded = rotated.length > 0 ? eq(tokens.kind, "retry") : undefined;
+    await tx.sql.delete(tokens).where(and(ofSession(caller), or(lte(tokens.expiresAt, now), superseded)));
+    if (input.retryKey) {
+      await tx.sql
+        .insert(tokens)
+        .values(tokenRow("retry", retrySecret(input), caller, now))
+        .onConflictDoNothing();
+    }
+    return issueTokens(ctx, tx, caller.user, caller.sessionId);
   });
 }
 
-export function endSession(ctx: Context, refreshToken: string): Promise<void> {
+export function endSession(ctx: Context, input: RefreshInput): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const { user, sessionId } = await holderOf(ctx, tx, "refresh", refreshToken);
-    await lockUser(tx, user.id);
-    await tx.sql.delete(tokens).where(and(eq(tokens.userId, user.id), eq(tokens.sessionId, sessionId)));
-    tx.afterCommit(() => ctx.live.disconnectSession(sessionId));
+    const caller = await sessionOf(ctx, tx, input);
+    await lockUser(tx, caller.user.id);
+    await tx.sql.delete(tokens).where(ofSession(caller));
+    tx.afterCommit(() => ctx.live.disconnectSession(caller.sessionId));
   });
 }
 

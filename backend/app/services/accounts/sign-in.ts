@@ -28,7 +28,7 @@ function openSession(ctx: Context, checked: UserRow): Promise<Session> {
     const user = await lockUser(tx, checked.id);
     // The password may have been changed, or the account deleted, while it was being checked.
     if (user.passwordHash !== checked.passwordHash) throw new Refusal("invalid_credentials");
-    return { ...(await issueTokens(ctx, tx, user.id)), user: presentUser(user) };
+    return { ...(await issueTokens(ctx, tx, user)), user: presentUser(user) };
   });
 }
 

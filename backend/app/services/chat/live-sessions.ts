@@ -3,7 +3,7 @@ import type { Context } from "../../context";
 import type { Reader } from "../../db/database";
 import { tokens } from "../../db/schema/accounts";
 import { Refusal } from "../../lib/refusal";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../accounts/callers";
 
 /** The ids of these callers' sessions that still stand. A socket outlives the access token that opened it. */
 export async function standingSessions(

@@ -10,7 +10,7 @@ import { chatMessages, conversations } from "../../db/schema/chat";
 import { orders } from "../../db/schema/orders";
 import { Refusal } from "../../lib/refusal";
 import { later, MINUTE } from "../../lib/time";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../accounts/callers";
 import { notify } from "../notifications";
 import { lockConversation } from "./conversations";
 import { presentMessage } from "./history";

@@ -59,7 +59,10 @@ export function importPrices(
     });
 
     const news = incoming.filter((_, index) => report[index]?.outcome !== "unchanged");
-    if (!dryRun) for (const rows of inStatements(news)) await storePrices(tx, rows);
+    if (!dryRun && news.length > 0) {
+      for (const rows of inStatements(news)) await storePrices(tx, rows);
+      tx.afterCommit(() => ctx.live.toCustomers("zones:changed"));
+    }
     return { items: report };
   });
 }

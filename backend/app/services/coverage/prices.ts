@@ -1,10 +1,11 @@
 import { toCentavos, toDecimal, type Centavos } from "@gas-delivery/domain/money";
 import type { PlainDate } from "@gas-delivery/domain/schedule";
 import type { PriceQuote } from "@gas-delivery/domain/schemas/zone";
-import { and, desc, eq, lte, sql } from "drizzle-orm";
+import { and, eq, sql, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Reader } from "../../db/database";
-import { prices, zones } from "../../db/schema/coverage";
+import { firstOf, packRow, type Packed } from "../../db/packed";
+import { addresses, prices, zones } from "../../db/schema/coverage";
 import { param, statement } from "../../db/statement";
 import { found, Refusal } from "../../lib/refusal";
 import { wallClock } from "../../lib/time";
@@ -18,19 +19,34 @@ export function presentPrice(zoneId: string, { pricePerLiter, effectiveFrom }: P
   return { zoneId, pricePerLiter: toDecimal(pricePerLiter), effectiveFrom };
 }
 
-const selectPriceOn = statement((db) =>
-  db
-    .select({ pricePerLiter: prices.pricePerLiter, effectiveFrom: prices.effectiveFrom })
-    .from(prices)
-    .where(and(eq(prices.zoneId, param("zoneId")), lte(prices.effectiveFrom, param("date"))))
-    .orderBy(desc(prices.effectiveFrom))
-    .limit(1),
+export const priceRow = packRow({ pricePerLiter: prices.pricePerLiter, effectiveFrom: prices.effectiveFrom });
+
+/** The price in force in the query's zone on a day of that zone's calendar. */
+export const priceInForce = (date: SQLWrapper): Packed<Price | null> =>
+  firstOf(
+    priceRow,
+    sql`from ${prices} where ${prices.zoneId} = ${zones.id} and ${prices.effectiveFrom} <= ${date}
+      order by ${prices.effectiveFrom} desc`,
+  );
+
+/** The date in the query's zone at the instant that the statement takes as `now`, in ISO 8601. */
+export const zoneDate = sql`(${param("now")}::timestamptz at time zone ${zones.timeZone})::date`;
+
+/** The active zone of the query's address, with its price `now`. */
+export const zoneOfAddress = firstOf(
+  packRow({ id: zones.id, name: zones.name, timeZone: zones.timeZone, price: priceInForce(zoneDate) }),
+  sql`from ${zones} where ${zones.id} = ${addresses.zoneId} and ${zones.active}`,
 );
 
-/** The price in force on a day of the zone's calendar. */
+const selectPriceOn = statement((db) =>
+  db
+    .select({ price: priceInForce(param("date")).field })
+    .from(zones)
+    .where(eq(zones.id, param("zoneId"))),
+);
+
 export async function priceOn(reader: Reader, zoneId: string, date: PlainDate): Promise<Price | null> {
-  const [price] = await selectPriceOn(reader, { zoneId, date });
-  return price ?? null;
+  return found(await selectPriceOn(reader, { zoneId, date })).price;
 }
 
 const selectTimeZone = statement((db) =>
@@ -67,11 +83,12 @@ export async function storePrices(writer: Reader, rows: (Price & { zoneId: strin
     });
 }
 
-/** Placed orders keep their price, and the app learns of a new one when it next asks, so nobody is told. */
+/** Placed orders keep their price. */
 export async function setPrice(ctx: Context, quote: PriceQuote): Promise<PriceQuote> {
-  found(await selectTimeZone(ctx.db, { zoneId: quote.zoneId }));
+  const today = await todayIn(ctx, quote.zoneId);
   const price = storedPrice(quote);
   await storePrices(ctx.db, [price]);
+  if (price.effectiveFrom <= today) ctx.live.toCustomers("zones:changed");
   return presentPrice(quote.zoneId, price);
 }
 

@@ -73,6 +73,7 @@ async function changeMap<T>(ctx: Context, change: (tx: Tx) => Promise<T>): Promi
     return change(tx);
   });
   await recheckAddresses(ctx);
+  ctx.live.toCustomers("zones:changed");
   return result;
 }
 

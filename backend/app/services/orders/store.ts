@@ -4,7 +4,7 @@ import { onlyRow, type Reader, type Tx } from "../../db/database";
 import { users, type UserRow } from "../../db/schema/accounts";
 import { orderChanges, orderIsOpen, orders, type OrderRow } from "../../db/schema/orders";
 import { param, params, statement } from "../../db/statement";
-import { wholeRow } from "../../db/whole-row";
+import { wholeRow } from "../../db/packed";
 import { found } from "../../lib/refusal";
 import { presentOrder } from "./present";
 
@@ -43,7 +43,7 @@ export type OrderPatch = Partial<Pick<OrderRow, (typeof CHANGING)[number]>>;
 export function selectOrders(condition: SQL | undefined, limit?: Placeholder) {
   const select = statement((db) => {
     const all = db
-      .select({ order: wholeRow(orders) })
+      .select({ order: wholeRow(orders).field })
       .from(orders)
       .where(condition)
       .orderBy(desc(orders.number));
