@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AccountScope } from "@/components/shell/AccountScope";
 import { ErrorBoundary } from "@/components/shell/ErrorBoundary";
+import { SessionLocked } from "@/components/shell/SessionLocked";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { layout } from "@/components/ui/layout";
 import { ToastHost } from "@/components/ui/ToastHost";
@@ -28,9 +29,10 @@ export function App() {
 }
 
 function Started() {
-  const ready = useStartup();
+  const startup = useStartup();
   const signedIn = useSignedIn();
-  if (!ready) return null;
+  if (startup === "starting") return null;
+  if (startup === "locked") return <SessionLocked />;
 
   const customerApp = signedIn ? <SignedIn /> : <SignedOutNavigator />;
   return <AccountScope>{surface === "console" ? <Console /> : customerApp}</AccountScope>;

@@ -1,12 +1,12 @@
 import type { Home, HomeAddress } from "@gas-delivery/domain/schemas/home";
 import type { Order } from "@gas-delivery/domain/schemas/order";
-import { randomUUID } from "expo-crypto";
 import { useCallback, useRef, useState } from "react";
 
 import { type ChangeDraft, moveDraft, reorderDraft, sameChoices, usualDraft } from "@/lib/ordering/draft";
 import { discardDraft, saveDraft, unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
 import { reviewDraft } from "@/lib/ordering/review";
 import { selectAddress } from "@/lib/stores/selectedAddress";
+import { randomUUID } from "@/lib/uuid";
 
 export interface DraftStart {
   home: Home;

@@ -1,4 +1,4 @@
-import type { Credentials, Session } from "@gas-delivery/domain/schemas/account";
+import type { Credentials, RefreshInput, Session } from "@gas-delivery/domain/schemas/account";
 import { useMutation } from "@tanstack/react-query";
 
 import { logIn, logOut, register } from "@/lib/api/account";
@@ -6,18 +6,19 @@ import { reportError } from "@/lib/crashReports";
 import { RequestError } from "@/lib/errors";
 import { surface } from "@/lib/host";
 import { i18n } from "@/lib/i18n";
+import { askToConfirm } from "@/lib/stores/dialog";
 import { beginSession, currentSession, endSession, useSessionStore } from "@/lib/stores/session";
 
 export const useSignedIn = () => useSessionStore((state) => state.session !== null);
 
 /** Tokens that never reach the server's logout expire by themselves, so a failure here can be let go. */
-const revoke = (refreshToken: string) => void logOut(refreshToken).catch(() => {});
+const revoke = (tokens: RefreshInput) => void logOut(tokens).catch(() => {});
 
 /** Starts the session that the server granted, if the account is of the kind that this surface serves. */
 export async function enterSession({ user, ...tokens }: Session) {
   const role = surface === "console" ? "agent" : "customer";
   if (user.role === role) return beginSession({ accountId: user.id, ...tokens });
-  revoke(tokens.refreshToken);
+  revoke(tokens);
   throw new RequestError({ code: "wrong_role", message: i18n.t(`errors.onlyFor.${role}`) });
 }
 
@@ -30,6 +31,16 @@ export const useRegister = () =>
 /** Works offline too. */
 export function signOut() {
   const session = currentSession();
-  if (session) revoke(session.refreshToken);
+  if (session) revoke(session);
   endSession().catch(reportError);
+}
+
+/** Says first what signing out erases. */
+export async function confirmSignOut() {
+  const question = {
+    title: i18n.t("account:signOut.title"),
+    message: i18n.t("account:signOut.message"),
+    confirmLabel: i18n.t("signOut"),
+  };
+  if (await askToConfirm(question)) signOut();
 }

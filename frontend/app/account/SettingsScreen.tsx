@@ -11,10 +11,9 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useConfig } from "@/hooks/useConfig";
 import { useHome } from "@/hooks/useHome";
 import { useLanguage } from "@/hooks/useLanguage";
-import { signOut } from "@/hooks/useSession";
+import { confirmSignOut } from "@/hooks/useSession";
 import { chooseLanguage, languageNames } from "@/lib/i18n";
 import { linkProps } from "@/lib/linkProps";
-import { askToConfirm } from "@/lib/stores/dialog";
 
 const languages = LANGUAGES.map((value) => ({ value, label: languageNames[value] }));
 
@@ -45,15 +44,6 @@ export function SettingsScreen() {
   const language = useLanguage();
   if (!home) return null;
   const { name, phone, email } = home.user;
-
-  async function confirmSignOut() {
-    const question = {
-      title: t("signOut.title"),
-      message: t("signOut.message"),
-      confirmLabel: t("shell:signOut"),
-    };
-    if (await askToConfirm(question)) signOut();
-  }
 
   return (
     <Screen title={t("shell:titles.Account")}>

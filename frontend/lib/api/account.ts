@@ -3,6 +3,7 @@ import {
   type PasswordChange,
   type PasswordReset,
   type ProfilePatch,
+  type RefreshInput,
   sessionSchema,
   userSchema,
 } from "@gas-delivery/domain/schemas/account";
@@ -14,8 +15,8 @@ export const register = (body: Credentials) =>
 
 export const logIn = (body: Credentials) => api.post("/auth/login", sessionSchema, { body, anonymous: true });
 
-export const logOut = (refreshToken: string) =>
-  api.send("POST", "/auth/logout", { body: { refreshToken }, anonymous: true });
+export const logOut = ({ refreshToken, retryKey }: RefreshInput) =>
+  api.send("POST", "/auth/logout", { body: { refreshToken, retryKey }, anonymous: true });
 
 export const changeProfile = (body: ProfilePatch) => api.patch("/account", userSchema, { body });
 

@@ -2,7 +2,8 @@ import { tokensSchema } from "@gas-delivery/domain/schemas/account";
 
 import { RequestError } from "@/lib/errors";
 import { setOnline } from "@/lib/stores/connection";
-import { currentSession, endSession, loadSession, replaceTokens, type Session } from "@/lib/stores/session";
+import { amendSession, currentSession, endSession, loadSession, type Session } from "@/lib/stores/session";
+import { randomUUID } from "@/lib/uuid";
 import { vault } from "@/lib/vault";
 
 import { exchange, isUnauthorized } from "./transport";
@@ -33,13 +34,13 @@ export async function endIfStillStored(session: Session) {
 
 async function refresh(stale: Session) {
   if (!(await isStillStored(stale))) return;
+  const { refreshToken } = stale;
+  const retryKey = currentSession()?.retryKey ?? randomUUID();
   try {
-    const reply = await exchange({
-      method: "POST",
-      url: "/auth/refresh",
-      data: { refreshToken: stale.refreshToken },
-    });
-    await replaceTokens(stale, tokensSchema.parse(reply));
+    // Stored first, so that it outlasts a lost reply and a restart.
+    await amendSession(stale, { retryKey });
+    const reply = await exchange({ method: "POST", url: "/auth/refresh", data: { refreshToken, retryKey } });
+    await amendSession(stale, { ...tokensSchema.parse(reply), retryKey: undefined });
   } catch (error) {
     if (isUnauthorized(error)) return endIfStillStored(stale);
     setOnline(false);

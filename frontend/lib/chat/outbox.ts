@@ -1,11 +1,11 @@
 import type { ChatMessage, MessageAck } from "@gas-delivery/domain/schemas/chat";
-import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
 import { probeServer } from "@/lib/api/health";
 import { connectedSocket, type LiveSocket } from "@/lib/live";
 import { isOnline } from "@/lib/stores/connection";
 import { createAccountStore } from "@/lib/stores/createAccountStore";
+import { randomUUID } from "@/lib/uuid";
 
 const ACKNOWLEDGEMENT_MS = 8_000;
 const CONNECTION_MS = 3_000;

@@ -1,10 +1,10 @@
 import type { Order, OrderInput } from "@gas-delivery/domain/schemas/order";
-import { randomUUID } from "expo-crypto";
 
 import { findOrderByKey, postOrder } from "@/lib/api/ordering";
 import { fetchOrder } from "@/lib/api/orders";
 import { refusalOf } from "@/lib/errors";
 import { useSessionStore } from "@/lib/stores/session";
+import { randomUUID } from "@/lib/uuid";
 
 import type { Draft } from "./draft";
 import { beginAttempt, clearDoubt, discardDraft, settleAttempt } from "./draftStore";

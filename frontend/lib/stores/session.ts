@@ -1,4 +1,4 @@
-import { type Tokens, tokensSchema } from "@gas-delivery/domain/schemas/account";
+import { tokensSchema } from "@gas-delivery/domain/schemas/account";
 import { z } from "zod";
 import { create } from "zustand";
 
@@ -7,7 +7,11 @@ import { reportError } from "@/lib/crashReports";
 import { erasePrivateFiles } from "@/lib/privateFiles";
 import { vault } from "@/lib/vault";
 
-const sessionSchema = tokensSchema.extend({ accountId: z.string() });
+const sessionSchema = tokensSchema.extend({
+  accountId: z.string(),
+  /** Set while a refresh has gone unanswered: with it, the server takes the same refresh again however late. */
+  retryKey: z.string().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 interface SessionState {
@@ -55,25 +59,31 @@ function parseSession(stored: string | null): Session | null {
 }
 
 /** A keychain that fails to answer signs nobody out, which would erase their drafts too. */
-const readStoredSession = () => vault.read().then(parseSession, currentSession);
+function readStoredSession() {
+  return vault.read().then(parseSession, (error: unknown) => {
+    const { session, storage } = useSessionStore.getState();
+    if (!storage) throw error;
+    return session;
+  });
+}
 
 async function keep(session: Session) {
   await vault.write(JSON.stringify(session));
   await adopt(session);
 }
 
-/** Takes up the stored session: at start, and after another tab has changed it. */
+/** Takes up the stored session: at start, when it throws if that cannot be read, and after another tab has changed it. */
 export const loadSession = () => inTurn(async () => adopt(await readStoredSession()));
 
 export const beginSession = (session: Session) => inTurn(() => keep(session));
 
-/** Stores rotated tokens, unless the session they were issued to has ended meanwhile. */
-export const replaceTokens = (previous: Session, tokens: Tokens) =>
+/** Stores a change to a session, unless that session has ended or been given other tokens meanwhile. */
+export const amendSession = (previous: Session, change: Partial<Omit<Session, "accountId">>) =>
   inTurn(async () => {
-    if (currentSession()?.refreshToken === previous.refreshToken) await keep({ ...previous, ...tokens });
+    if (currentSession()?.refreshToken === previous.refreshToken) await keep({ ...previous, ...change });
   });
 
 /** Forgets the account on this device: its tokens, caches, drafts, queued messages and replies in flight. */
 export const endSession = () => inTurn(() => vault.clear().finally(() => adopt(null)));
 
-vault.watch(loadSession);
+vault.watch(() => void loadSession().catch(reportError));

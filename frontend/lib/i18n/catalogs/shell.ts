@@ -38,14 +38,18 @@ export const en = {
   },
   errors: {
     unreachable: "We couldn't reach the server. Check your connection and try again.",
+    serverFault: "Something failed on our side. Try again in a moment.",
     unexpected: "Something went wrong. Please try again.",
     onlyFor: {
       customer: "This account belongs to a support agent. Sign in at the agent console.",
       agent: "Only support agents can sign in here.",
     },
     noAppForLink: "No app on this phone can open that link.",
+    lockedTitle: "We couldn't open your session",
+    lockedBody:
+      "This device's secure storage didn't answer. Nothing was erased. Try again, or restart the device.",
     crashTitle: "Something went wrong",
-    crashBody: "Your orders and points are safe. Check your connection and try again.",
+    crashBody: "Your orders and points are safe. Please try again.",
   },
   paymentReturn: "You can close this window and go back to your order.",
   welcome: {
@@ -113,14 +117,18 @@ export const es: typeof en = {
   },
   errors: {
     unreachable: "No pudimos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.",
+    serverFault: "Tuvimos una falla de nuestro lado. Inténtalo de nuevo en un momento.",
     unexpected: "Algo salió mal. Inténtalo de nuevo.",
     onlyFor: {
       customer: "Esta cuenta es de un agente de soporte. Inicia sesión en la consola de agentes.",
       agent: "Aquí solo pueden iniciar sesión los agentes de soporte.",
     },
     noAppForLink: "Ninguna app de este teléfono puede abrir ese enlace.",
+    lockedTitle: "No pudimos abrir tu sesión",
+    lockedBody:
+      "El almacenamiento seguro de este dispositivo no respondió. No se borró nada. Inténtalo de nuevo o reinicia el dispositivo.",
     crashTitle: "Algo salió mal",
-    crashBody: "Tus pedidos y tus puntos están a salvo. Revisa tu conexión e inténtalo de nuevo.",
+    crashBody: "Tus pedidos y tus puntos están a salvo. Inténtalo de nuevo.",
   },
   paymentReturn: "Puedes cerrar esta ventana y volver a tu pedido.",
   welcome: {
