@@ -57,6 +57,29 @@ it("holds the limit under simultaneous requests", async () => {
   expect(await profilesOf(customer)).toHaveLength(MAX_TAX_PROFILES);
 });
 
+it("saves one profile for one key, however often it comes, and even at the limit", async () => {
+  const customer = await backend.addCustomer();
+  const save = (key, fields = {}) =>
+    ok(customer.post("/tax-profiles", { ...SAMPLE_TAX_PROFILE, ...fields }, { "idempotency-key": key }));
+
+  const [first, ...repeats] = await Promise.all([save("first"), save("first"), save("first")]);
+  expect(repeats).toEqual([first, first]);
+  expect(await save("first", { legalName: "OTRO NOMBRE" })).toEqual(first);
+  expect(await profilesOf(customer)).toEqual([first]);
+
+  for (let count = 1; count < MAX_TAX_PROFILES; count++) await save(`key-${count}`);
+  expect(await save("first")).toEqual(first);
+  expect(await profilesOf(customer)).toHaveLength(MAX_TAX_PROFILES);
+});
+
+it("keeps each customer's keys apart", async () => {
+  for (const customer of [await backend.addCustomer(), await backend.addCustomer()]) {
+    const saved = await ok(customer.post("/tax-profiles", SAMPLE_TAX_PROFILE, { "idempotency-key": "same" }));
+    expect(saved).toEqual({ ...SAMPLE_TAX_PROFILE, id: expect.any(String), userId: customer.id });
+    expect((await ok(customer.get("/home"))).taxProfiles).toEqual([saved]);
+  }
+});
+
 it("keeps a profile while an open order wants it, and its invoice keeps a copy", async () => {
   const customer = await addInvoicedCustomer(backend);
   const path = `/tax-profiles/${customer.taxProfile.id}`;

@@ -1,6 +1,8 @@
 import { idParams, listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
 import { taxProfileSchema } from "@gas-delivery/domain/schemas/invoice";
+import { idempotencyKeyInput } from "@gas-delivery/domain/schemas/order";
 import { taxProfileChanges, taxProfileInput } from "@gas-delivery/domain/schemas/tax-profile";
+import { z } from "zod";
 import { noContent, type Router } from "../http/router";
 import {
   addTaxProfile,
@@ -28,9 +30,16 @@ export const taxProfilesRouter: Router = (app, ctx) => {
     "/tax-profiles",
     {
       config,
-      schema: { summary: "Save a tax profile", body: taxProfileInput, response: { 201: taxProfileSchema } },
+      schema: {
+        summary: "Save a tax profile",
+        description: "A repeated Idempotency-Key answers the profile that it saved, and changes nothing.",
+        headers: z.looseObject({ "idempotency-key": idempotencyKeyInput.optional() }),
+        body: taxProfileInput,
+        response: { 201: taxProfileSchema },
+      },
     },
-    async ({ caller, body }, reply) => reply.code(201).send(await addTaxProfile(ctx, caller.user.id, body)),
+    async ({ caller, headers, body }, reply) =>
+      reply.code(201).send(await addTaxProfile(ctx, caller.user.id, body, headers["idempotency-key"])),
   );
   app.patch(
     "/tax-profiles/:id",

@@ -19,6 +19,8 @@ export const taxProfiles = pgTable(
     cfdiUse: text().notNull(),
     postalCode: text().notNull(),
     email: text().notNull(),
+    /** Of the request that saved it, if that had one. */
+    idempotencyKey: text(),
   },
   (t) => [index().on(t.userId)],
 );

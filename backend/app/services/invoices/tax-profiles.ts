@@ -48,20 +48,24 @@ export async function listTaxProfiles(
   return toPage(rows, query, (row) => row.seq, presentTaxProfile);
 }
 
-export function addTaxProfile(ctx: Context, userId: string, input: TaxProfileInput): Promise<TaxProfile> {
+/** A key that has already saved a profile answers that one, and changes nothing. */
+export function addTaxProfile(
+  ctx: Context,
+  userId: string,
+  input: TaxProfileInput,
+  idempotencyKey?: string,
+): Promise<TaxProfile> {
   return ctx.db.transaction(async (tx) => {
     await lockCaller(tx, userId);
-    if ((await tx.sql.$count(taxProfiles, eq(taxProfiles.userId, userId))) >= MAX_TAX_PROFILES) {
+    const saved = await tx.sql.select().from(taxProfiles).where(eq(taxProfiles.userId, userId));
+    const earlier = saved.find((profile) => profile.idempotencyKey === idempotencyKey);
+    if (earlier) return presentTaxProfile(earlier);
+
+    if (saved.length >= MAX_TAX_PROFILES) {
       throw new Refusal("tax_profile_limit", { values: { max: MAX_TAX_PROFILES } });
     }
-    return presentTaxProfile(
-      onlyRow(
-        await tx.sql
-          .insert(taxProfiles)
-          .values({ ...input, userId })
-          .returning(),
-      ),
-    );
+    const fields = { ...input, userId, idempotencyKey };
+    return presentTaxProfile(onlyRow(await tx.sql.insert(taxProfiles).values(fields).returning()));
   });
 }
 

@@ -1,0 +1,1 @@
+ALTER TABLE "tax_profiles" ADD COLUMN "idempotency_key" text;
