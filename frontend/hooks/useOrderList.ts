@@ -1,7 +1,7 @@
 import { isOpen } from "@gas-delivery/domain/order-status";
 import type { Page } from "@gas-delivery/domain/schemas/common";
 import type { Order } from "@gas-delivery/domain/schemas/order";
-import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
+import { type InfiniteData, infiniteQueryOptions, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { fetchOrders } from "@/lib/api/orders";
@@ -9,6 +9,13 @@ import { newerCopy } from "@/lib/orderCache";
 import { queryKeys } from "@/lib/queryKeys";
 
 import { useHome } from "./useHome";
+
+export const ordersQuery = infiniteQueryOptions({
+  queryKey: queryKeys.orders,
+  queryFn: ({ pageParam }) => fetchOrders(pageParam),
+  initialPageParam: "",
+  getNextPageParam: (page) => page.nextCursor,
+});
 
 const setOpenApart = ({ pages, pageParams }: InfiniteData<Page<Order>>) => ({
   pageParams,
@@ -19,13 +26,7 @@ const setOpenApart = ({ pages, pageParams }: InfiniteData<Page<Order>>) => ({
 /** Every open order, and the past ones by pages. Home knows the open ones that the pages have not reached. */
 export function useOrderList() {
   const home = useHome();
-  const past = useInfiniteQuery({
-    queryKey: queryKeys.orders,
-    queryFn: ({ pageParam }) => fetchOrders(pageParam),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-    select: setOpenApart,
-  });
+  const past = useInfiniteQuery({ ...ordersQuery, select: setOpenApart });
 
   const atHome = home.data?.openOrders;
   const listed = past.data?.listed;

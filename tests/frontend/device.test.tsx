@@ -35,10 +35,11 @@ test("airplane mode raises the banner, and only the company's server is asked ab
 
 test("a list shimmers until it has loaded, under a dark status bar", async () => {
   await renderApp(await standin.addCustomer());
-  fireEvent.press(await screen.findByRole("tab", { name: "Orders" }));
+  fireEvent.press(await screen.findByRole("tab", { name: "Account" }));
+  fireEvent.press(await screen.findByRole("button", { name: /^Invoices/ }));
   expect(screen.UNSAFE_queryAllByType(LinearGradient)).not.toHaveLength(0);
 
-  await screen.findByText("No orders yet");
+  await screen.findByText("No invoices yet");
   expect(screen.UNSAFE_queryAllByType(LinearGradient)).toHaveLength(0);
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe("dark-content");
 });

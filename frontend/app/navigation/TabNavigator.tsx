@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { TabBar } from "@/components/shell/TabBar";
 import type { IconName } from "@/components/ui/Icon";
+import { useListsKeptReady } from "@/hooks/useListsKeptReady";
 
 import { SettingsScreen } from "../account/SettingsScreen";
 import { HomeScreen } from "../home/HomeScreen";
@@ -21,6 +22,7 @@ const tabs = [
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useListsKeptReady();
 
   const tabBar = ({ state, navigation }: BottomTabBarProps) => (
     <TabBar

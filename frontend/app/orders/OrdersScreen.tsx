@@ -8,6 +8,7 @@ import { LastUpdated } from "@/components/shell/LastUpdated";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionCaption } from "@/components/ui/SectionCaption";
+import { Text } from "@/components/ui/Text";
 import { useOrderList } from "@/hooks/useOrderList";
 
 const renderPast = (order: Order) => <PastOrderRow order={order} />;
@@ -19,7 +20,7 @@ export function OrdersScreen() {
   const hasPast = past.data?.pages.some((page) => page.items.length > 0);
 
   return (
-    <Screen title={t("shell:titles.Orders")} scroll={false}>
+    <Screen frame="tab" scroll={false}>
       <PagedList
         testID="orders"
         query={past}
@@ -27,6 +28,7 @@ export function OrdersScreen() {
         renderItem={renderPast}
         header={
           <>
+            <Text variant="title">{t("shell:titles.Orders")}</Text>
             <LastUpdated query={past} />
             <OpenOrders caption={t("list.active")} orders={active} />
             <OpenOrders caption={t("list.scheduled")} orders={scheduled} />

@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionCaption } from "@/components/ui/SectionCaption";
+import { Text } from "@/components/ui/Text";
 import { usePoints } from "@/hooks/usePoints";
 
 const renderMovement = (movement: PointsMovement) => <MovementRow movement={movement} />;
@@ -21,20 +22,23 @@ export function PointsScreen() {
   const nothingYet = { icon: "star-outline", title: t("emptyTitle"), message: t("emptyMessage") } as const;
 
   return (
-    <Screen title={t("shell:titles.Points")} scroll={false}>
+    <Screen frame="tab" scroll={false}>
       <PagedList
         testID="points"
         query={points}
         renderItem={renderMovement}
         header={
-          statement && (
-            <>
-              <LastUpdated query={points} />
-              <BalanceCard statement={statement} />
-              <PointsRules expiryMonths={statement.expiryMonths} />
-              {statement.items.length > 0 && <SectionCaption>{t("movements")}</SectionCaption>}
-            </>
-          )
+          <>
+            <Text variant="title">{t("shell:titles.Points")}</Text>
+            {statement && (
+              <>
+                <LastUpdated query={points} />
+                <BalanceCard statement={statement} />
+                <PointsRules expiryMonths={statement.expiryMonths} />
+                {statement.items.length > 0 && <SectionCaption>{t("movements")}</SectionCaption>}
+              </>
+            )}
+          </>
         }
         empty={statement?.pending ? <EmptyState {...nothingYet} /> : <FirstOrderPrompt {...nothingYet} />}
       />

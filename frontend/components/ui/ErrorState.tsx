@@ -13,7 +13,7 @@ interface ErrorStateProps {
 export function ErrorState({ onRetry, title, message }: ErrorStateProps) {
   const { t } = useTranslation("ui");
   const online = useOnline();
-  const heading = title ?? t("errorTitle");
+  const heading = title ?? t(online ? "errorTitle" : "offlineTitle");
   useAnnouncement(heading);
   return (
     <View role="alert" style={{ flexGrow: 1 }}>

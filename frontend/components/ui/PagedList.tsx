@@ -10,8 +10,8 @@ import { useRefreshControl } from "./useRefreshControl";
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }, unknown>, unknown>;
-  /** `previous` is the row above, for drawing a section's heading. Keep the function stable to spare renders. */
-  renderItem: (item: Item, previous: Item | undefined) => ReactElement | null;
+  /** Keep the function stable to spare renders. */
+  renderItem: (item: Item) => ReactElement | null;
   empty: ReactNode;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
@@ -34,10 +34,7 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation("ui");
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  const renderRow: ListRenderItem<Item> = useCallback(
-    ({ item, index }) => renderItem(item, items[index - 1]),
-    [items, renderItem],
-  );
+  const renderRow: ListRenderItem<Item> = useCallback(({ item }) => renderItem(item), [renderItem]);
   const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
 
   return (

@@ -18,7 +18,7 @@ import { useRefreshControl } from "./useRefreshControl";
 
 interface ScreenProps {
   children: ReactNode;
-  /** The large title of a tab screen. */
+  /** The large title of a tab screen. With `scroll={false}`, the list draws its own. */
   title?: string;
   /** Which bars surround the screen: a header (`stack`), the tab bar (`tab`, implied by `title`) or none (`bare`). */
   frame?: "stack" | "tab" | "bare";
@@ -51,11 +51,6 @@ export function Screen({
 
   const paddingTop = frame === "stack" ? 0 : insets.top;
   const homeBar = frame === "tab" || footer ? 0 : insets.bottom;
-  const heading = title ? (
-    <Text variant="title" style={!scroll && styles.fixedTitle}>
-      {title}
-    </Text>
-  ) : null;
 
   return (
     <View
@@ -78,12 +73,11 @@ export function Screen({
               contentStyle,
             ]}
           >
-            {heading}
+            {title ? <Text variant="title">{title}</Text> : null}
             {children}
           </ScrollView>
         ) : (
           <View style={[layout.fill, layout.readable, { paddingBottom: homeBar }, contentStyle]}>
-            {heading}
             {children}
           </View>
         )}
@@ -96,5 +90,4 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
-  fixedTitle: { paddingHorizontal: space.lg, paddingTop: space.lg },
 });

@@ -14,7 +14,8 @@ export const en = {
   decrease: "Subtract {{amount}}",
   errorTitle: "We couldn't load this",
   errorMessage: "Try again in a moment.",
-  offlineMessage: "Check your internet connection and try again.",
+  offlineTitle: "You're offline",
+  offlineMessage: "This will load by itself when the connection is back.",
 };
 
 export const es: typeof en = {
@@ -33,5 +34,6 @@ export const es: typeof en = {
   decrease: "Restar {{amount}}",
   errorTitle: "No pudimos cargar esto",
   errorMessage: "Inténtalo de nuevo en un momento.",
-  offlineMessage: "Revisa tu conexión a internet e inténtalo de nuevo.",
+  offlineTitle: "No tienes conexión",
+  offlineMessage: "Esto se cargará en cuanto vuelva el internet.",
 };
