@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddressForm } from "@/components/addresses/AddressForm";
 import { SavedUncovered } from "@/components/addresses/SavedUncovered";
-import { Button } from "@/components/ui/Button";
+import { BarButton } from "@/components/shell/BarButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -28,7 +28,7 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<"AddressE
     navigation.setOptions({
       title: t(`editor.${title}`),
       headerRight: skippable
-        ? () => <Button variant="quiet" label={t("editor.notNow")} onPress={() => navigation.goBack()} />
+        ? () => <BarButton label={t("editor.notNow")} onPress={() => navigation.goBack()} />
         : undefined,
     });
   }, [navigation, t, title, skippable]);

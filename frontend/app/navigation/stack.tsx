@@ -1,11 +1,13 @@
 import { type NavigationState, useNavigation } from "@react-navigation/native";
 import {
   createNativeStackNavigator,
+  type NativeStackHeaderProps,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import { WebHeader } from "@/components/shell/WebHeader";
 import { IconButton } from "@/components/ui/IconButton";
 import { colors } from "@/constants/colors";
 import { fonts, textStyles } from "@/constants/typography";
@@ -32,6 +34,11 @@ const overOrderSheet: NativeStackNavigationOptions = {
   headerLeft: () => <BackButton />,
 };
 
+// The library's own spans the window, cuts its title, and has a small back button that speaks only English.
+const webHeader = ({ options: { title, headerRight } }: NativeStackHeaderProps) => (
+  <WebHeader title={title} left={<BackButton />} right={headerRight?.({})} />
+);
+
 /** The header that every stack screen gets, titled after its route. */
 export function useStackOptions() {
   const { t } = useTranslation();
@@ -41,8 +48,7 @@ export function useStackOptions() {
     headerTitleStyle: { fontFamily: fonts.bold, fontSize: textStyles.heading.fontSize, color: colors.text },
     headerBackButtonDisplayMode: "minimal",
     headerBackTitle: t("back"),
-    // Phones draw their own; the library's web button is small and speaks only English.
-    headerLeft: Platform.select({ web: () => <BackButton /> }),
+    header: Platform.select({ web: webHeader }),
     ...(Platform.OS === "ios" && coversOrderSheet({ route, navigation }) && overOrderSheet),
   });
 }

@@ -3,14 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { colors } from "@/constants/colors";
 import { space, stroke } from "@/constants/spacing";
+import { largeTypeMaxScale } from "@/constants/typography";
 import { useConnectionRetry } from "@/hooks/useConnectionRetry";
 import { useOnline } from "@/hooks/useOnline";
+
+import { BarButton } from "./BarButton";
 
 interface OfflineFrameProps {
   onContact?: () => void;
@@ -37,31 +40,36 @@ function Banner({ onContact }: Pick<OfflineFrameProps, "onContact">) {
 
   return (
     <View testID="offline-banner" style={[styles.banner, { paddingTop: insets.top }]}>
-      <View role="alert" style={styles.message}>
-        <Icon name="wifi-off" size="sm" tone="warning" />
-        <Text variant="label" tone="warning">
-          {t("offline.banner")}
-        </Text>
+      <View style={[layout.readable, styles.line]}>
+        <View role="alert" style={styles.message}>
+          <Icon name="wifi-off" size="sm" tone="warning" />
+          <Text variant="label" tone="warning" maxFontSizeMultiplier={largeTypeMaxScale}>
+            {t("offline.banner")}
+          </Text>
+        </View>
+        <View style={styles.actions}>
+          <BarButton label={t("retry")} onPress={retry} disabled={retrying} />
+          {onContact && <BarButton label={t("offline.contact")} onPress={onContact} />}
+        </View>
       </View>
-      <Button variant="quiet" label={t("retry")} onPress={retry} disabled={retrying} style={styles.action} />
-      {onContact && (
-        <Button variant="quiet" label={t("offline.contact")} onPress={onContact} style={styles.action} />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
     backgroundColor: colors.warning.fill,
     borderBottomWidth: stroke.thin,
     borderBottomColor: colors.warning.border,
   },
-  message: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: space.xs },
-  action: { paddingHorizontal: space.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingHorizontal: space.sm },
+  message: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingLeft: space.sm,
+    paddingVertical: space.xs,
+  },
+  actions: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
 });

@@ -16,46 +16,44 @@ interface Tab {
   onPress: () => void;
 }
 
-/** Takes its height from its labels, so that large text is never cut off. */
+/** Takes its size from its labels, so that large text is never cut off: at worst it folds into two rows. */
 export function TabBar({ tabs }: { tabs: Tab[] }) {
   const insets = useSafeAreaInsets();
+  const middle = Math.ceil(tabs.length / 2);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.readable, styles.tabs]}>
-        {tabs.map(({ icon, label, selected, onPress }) => {
-          const tone = selected ? "brand" : "secondary";
-          return (
-            <Touchable
-              key={icon}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
-              onPress={onPress}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, selected && styles.selectedPill]}>
-                <Icon name={icon} tone={tone} />
-              </View>
-              <Text
-                variant={selected ? "label" : "detail"}
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={largeTypeMaxScale}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+      <View role="tablist" style={[layout.readable, styles.halves]}>
+        {[tabs.slice(0, middle), tabs.slice(middle)].map((half, index) => (
+          <View key={index} style={styles.half}>
+            {half.map((tab) => (
+              <TabButton key={tab.icon} {...tab} />
+            ))}
+          </View>
+        ))}
       </View>
     </View>
   );
 }
 
+function TabButton({ icon, label, selected, onPress }: Tab) {
+  const tone = selected ? "brand" : "secondary";
+  return (
+    <Touchable role="tab" aria-label={label} aria-selected={selected} onPress={onPress} style={styles.tab}>
+      <View style={[styles.pill, selected && styles.selectedPill]}>
+        <Icon name={icon} tone={tone} />
+      </View>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={largeTypeMaxScale}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopWidth: stroke.thin, borderTopColor: colors.hairline },
-  tabs: { flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", paddingTop: space.sm, paddingBottom: space.xs },
+  halves: { flexDirection: "row", flexWrap: "wrap" },
+  half: { flexGrow: 1, flexDirection: "row" },
+  tab: { flexGrow: 1, alignItems: "center", padding: space.xs, paddingTop: space.sm },
   pill: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors } from "@/constants/colors";
-import { radius, space, stroke } from "@/constants/spacing";
+import { space, stroke, touchTarget } from "@/constants/spacing";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     backgroundColor: colors.card,
-    borderRadius: radius.pill,
+    borderRadius: touchTarget / 2,
     borderWidth: stroke.thin,
     borderColor: colors.neutral.border,
   },

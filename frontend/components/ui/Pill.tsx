@@ -34,7 +34,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
-    borderRadius: radius.pill,
+    // Round on one line, and still clear of text that takes two.
+    borderRadius: radius.card,
     borderWidth: stroke.thin,
   },
 });
