@@ -1,7 +1,7 @@
 import type { AddressInput } from "@gas-delivery/domain/schemas/address";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { FormField } from "@/components/ui/FormField";
@@ -23,6 +23,8 @@ const ORDER = [
 ] as const;
 type Name = (typeof ORDER)[number];
 
+const NARROWEST_FIELD = 128;
+
 interface AddressFieldsProps {
   form: SchemaForm<AddressFormValues, AddressInput>;
   partRef: (name: Name) => Ref<View>;
@@ -31,11 +33,13 @@ interface AddressFieldsProps {
 export function AddressFields({ form, partRef }: AddressFieldsProps) {
   const { t } = useTranslation("addresses");
   const optional = t("fields.optional");
+  // Two fields share a line only while each has room for its text.
+  const cell = { flexGrow: 1, flexBasis: NARROWEST_FIELD * useWindowDimensions().fontScale };
 
   function field(name: Name, props: Partial<TextFieldProps> = {}) {
     const next = ORDER[ORDER.indexOf(name) + 1];
     return (
-      <View ref={partRef(name)} collapsable={false} style={styles.cell}>
+      <View ref={partRef(name)} collapsable={false} style={cell}>
         <FormField
           control={form.control}
           name={name}
@@ -78,5 +82,4 @@ export function AddressFields({ form, partRef }: AddressFieldsProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  cell: { flexGrow: 1, flexBasis: 128 },
 });

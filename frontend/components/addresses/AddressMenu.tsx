@@ -47,7 +47,7 @@ export function AddressMenu({ selectedId, onClose }: { selectedId: string; onClo
             </Text>
             <IconButton icon="close" label={t("ui:close")} onPress={onClose} />
           </View>
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.choices}>
             <ChoiceList
               label={t("switcher.caption")}
               value={selectedId}
@@ -62,18 +62,18 @@ export function AddressMenu({ selectedId, onClose }: { selectedId: string; onClo
                 onClose();
               }}
             />
+            <ButtonRow>
+              {addresses.length < MAX_ADDRESSES && (
+                <Button
+                  variant="secondary"
+                  icon="plus"
+                  label={t("add")}
+                  onPress={() => open("AddressEditor")}
+                />
+              )}
+              <Button variant="quiet" label={t("switcher.manage")} onPress={() => open("Addresses")} />
+            </ButtonRow>
           </ScrollView>
-          <ButtonRow>
-            {addresses.length < MAX_ADDRESSES && (
-              <Button
-                variant="secondary"
-                icon="plus"
-                label={t("add")}
-                onPress={() => open("AddressEditor")}
-              />
-            )}
-            <Button variant="quiet" label={t("switcher.manage")} onPress={() => open("Addresses")} />
-          </ButtonRow>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layout.fill} />
       </View>
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  choices: { gap: space.md },
 });

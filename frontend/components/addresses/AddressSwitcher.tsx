@@ -38,7 +38,7 @@ export function AddressSwitcher() {
           <Text variant="caption" tone={address.zone ? undefined : "warning"}>
             {t(address.zone ? "switcher.caption" : "uncovered")}
           </Text>
-          <Text variant="heading" role="none" numberOfLines={1}>
+          <Text variant="heading" role="none" numberOfLines={2}>
             {name}
           </Text>
         </View>

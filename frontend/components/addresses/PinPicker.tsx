@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { ZoneMap } from "@/components/map/ZoneMap";
 import { Button } from "@/components/ui/Button";
 import { Collapsible } from "@/components/ui/Collapsible";
-import { layout } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/spacing";
@@ -81,19 +80,17 @@ export function PinPicker({ value, onChange, missing, onJump, onContact, ref }: 
           setDragged(null);
           placing.placeAt(pin);
         }}
-      >
-        {placing.proposal && !dragged && (
-          <Button
-            icon="check"
-            label={t("pin.confirm")}
-            onPress={() => {
-              placing.confirm();
-              focus();
-            }}
-            style={[layout.floating, styles.confirm]}
-          />
-        )}
-      </ZoneMap>
+      />
+      {placing.proposal && !dragged && (
+        <Button
+          icon="check"
+          label={t("pin.confirm")}
+          onPress={() => {
+            placing.confirm();
+            focus();
+          }}
+        />
+      )}
       {placing.pin && (
         <>
           <PinStatus
@@ -115,5 +112,4 @@ export function PinPicker({ value, onChange, missing, onJump, onContact, ref }: 
 
 const styles = StyleSheet.create({
   picker: { gap: space.md, outlineWidth: 0, outlineStyle: "solid" },
-  confirm: { position: "absolute", bottom: space.sm, alignSelf: "center", maxWidth: "90%" },
 });

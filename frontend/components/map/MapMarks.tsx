@@ -18,7 +18,7 @@ export interface MarkBox {
 export const markBoxes = {
   pin: { width: touchTarget, height: touchTarget, x: touchTarget / 2, y: touchTarget - 3 },
   station: { width: 28, height: 28, x: 14, y: 14 },
-  name: { width: 180, height: 48, x: 90, y: -space.xs },
+  name: { width: 180, height: 48, x: 90, y: -space.lg },
 } satisfies Record<string, MarkBox>;
 
 export function PinMark({ tentative }: { tentative?: boolean }) {
@@ -43,7 +43,14 @@ export function StationMark() {
 
 export function PlaceName({ name }: { name: string }) {
   return (
-    <Text variant="label" tone="brand" align="center" numberOfLines={2} allowFontScaling={false}>
+    <Text
+      variant="label"
+      tone="brand"
+      align="center"
+      numberOfLines={2}
+      allowFontScaling={false}
+      style={styles.name}
+    >
       {name}
     </Text>
   );
@@ -51,6 +58,14 @@ export function PlaceName({ name }: { name: string }) {
 
 const styles = StyleSheet.create({
   pin: { width: touchTarget, height: touchTarget, alignItems: "center", justifyContent: "flex-end" },
+  // Backed, so that an outline never runs through the letters.
+  name: {
+    alignSelf: "center",
+    marginHorizontal: "auto",
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: colors.card,
+  },
   station: {
     width: markBoxes.station.width,
     height: markBoxes.station.height,

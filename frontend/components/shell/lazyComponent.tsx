@@ -11,7 +11,10 @@ import { Starting } from "./Starting";
  * A component whose code is fetched when first needed. Unlike `React.lazy`, it tries again after a failed
  * download, and once preloaded it renders at once, without Suspense's 300 ms pause.
  */
-export function lazyComponent<Props extends object>(load: () => Promise<ComponentType<Props>>) {
+export function lazyComponent<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  Failure: ComponentType<{ onRetry: () => void }> = ConnectionRequired,
+) {
   const useDownload = create<{ Loaded?: ComponentType<Props>; failed?: boolean }>(() => ({}));
 
   function preload() {
@@ -32,7 +35,7 @@ export function lazyComponent<Props extends object>(load: () => Promise<Componen
     useEffect(() => preload(), [online]);
 
     if (Loaded) return <Loaded {...props} />;
-    return failed ? <ConnectionRequired onRetry={preload} /> : <Starting />;
+    return failed ? <Failure onRetry={preload} /> : <Starting />;
   }
 
   return Object.assign(Lazy, { preload });

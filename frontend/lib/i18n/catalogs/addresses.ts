@@ -104,7 +104,7 @@ export const en = {
       nw: "northwest",
     },
   },
-  map: { zoomIn: "Zoom in", zoomOut: "Zoom out" },
+  map: { zoomIn: "Zoom in", zoomOut: "Zoom out", missing: "We couldn't load the map." },
 };
 
 export const es: typeof en = {
@@ -137,7 +137,7 @@ export const es: typeof en = {
       "Tu pedido en curso conserva esta dirección como estaba al pedir. Para cambiar dónde se entrega, contáctanos.",
     contact: "Contáctanos",
     makeDefault: "Dirección principal",
-    makeDefaultDetail: "Con ella empieza la app al iniciar sesión.",
+    makeDefaultDetail: "Es la que verás primero al iniciar sesión.",
   },
   remove: {
     action: "Eliminar dirección",
@@ -213,5 +213,5 @@ export const es: typeof en = {
       nw: "noroeste",
     },
   },
-  map: { zoomIn: "Acercar", zoomOut: "Alejar" },
+  map: { zoomIn: "Acercar", zoomOut: "Alejar", missing: "No pudimos cargar el mapa." },
 };
