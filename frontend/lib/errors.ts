@@ -23,7 +23,8 @@ export const isUnreachable = (error: unknown) => error instanceof RequestError &
 
 /** Words for any error that are fit to show. */
 export function errorMessage(error: unknown): string {
-  return (
-    refusalOf(error)?.message ?? i18n.t(isUnreachable(error) ? "errors.unreachable" : "errors.unexpected")
-  );
+  if (!(error instanceof RequestError)) return i18n.t("errors.unexpected");
+  // After a 5xx the customer's connection is not to blame.
+  const serverFailed = (error.status ?? 0) >= 500;
+  return error.refusal?.message ?? i18n.t(serverFailed ? "errors.serverFault" : "errors.unreachable");
 }

@@ -21,6 +21,26 @@
         display: flex;
         flex: 1;
       }
+      /* The app's own spinner, until its code arrives. */
+      #root:empty::before {
+        content: "";
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid #cfe4ed;
+        border-top-color: #0a7ea4;
+        border-radius: 50%;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #root:empty::before {
+          animation: turn 0.75s linear infinite;
+        }
+      }
+      @keyframes turn {
+        to {
+          transform: rotate(1turn);
+        }
+      }
     </style>
   </head>
   <body>

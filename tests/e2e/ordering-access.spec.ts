@@ -1,5 +1,6 @@
 import { SAMPLE_ADDRESS } from "../support/client";
 import { expect, expectAccessible, openSignedIn, test } from "./support/fixtures";
+import { doubleText } from "./support/large-text";
 import { openSheet, orderSheet, shownOrder } from "./support/order-sheet";
 
 test.beforeAll(({ standin }) => standin.addZone());
@@ -10,21 +11,6 @@ async function tabTo(page, control) {
     await page.keyboard.press("Tab");
   }
   throw new Error("The keyboard never reached the control.");
-}
-
-/** Browsers have no switch for text size alone, so every text on the page is doubled, now and as it appears. */
-function doubleText() {
-  const sized = new WeakSet();
-  const enlarge = () => {
-    const fresh = [...document.querySelectorAll("[dir=auto], input")].filter((text) => !sized.has(text));
-    for (const text of fresh) {
-      const { fontSize, lineHeight } = getComputedStyle(text);
-      sized.add(text);
-      text.style.fontSize = `${2 * parseFloat(fontSize)}px`;
-      text.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
-    }
-  };
-  new MutationObserver(enlarge).observe(document, { childList: true, subtree: true });
 }
 
 test("an order is placed by keyboard alone", async ({ page, standin }) => {

@@ -16,7 +16,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
+import { SectionCaption } from "@/components/ui/SectionCaption";
 import { space, touchTarget } from "@/constants/spacing";
 import { useHome } from "@/hooks/useHome";
 import { useOnline } from "@/hooks/useOnline";
@@ -90,7 +90,7 @@ export function HomeScreen() {
       {referralFirst && openOrders}
       {!online && !isReferred && (
         <>
-          <Text variant="caption">{t("offline")}</Text>
+          <SectionCaption>{t("offline")}</SectionCaption>
           <ChannelList address={address} />
         </>
       )}

@@ -2,6 +2,7 @@ import { isProfileComplete } from "@gas-delivery/domain/schemas/account";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ConnectionRequired } from "@/components/shell/ConnectionRequired";
 import { Starting } from "@/components/shell/Starting";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -9,8 +10,9 @@ import { Screen } from "@/components/ui/Screen";
 import { useConfig } from "@/hooks/useConfig";
 import { useHome } from "@/hooks/useHome";
 import { useLiveUpdates } from "@/hooks/useLiveUpdates";
+import { useOnline } from "@/hooks/useOnline";
 import { signOut } from "@/hooks/useSession";
-import { errorMessage, isUnreachable } from "@/lib/errors";
+import { errorMessage } from "@/lib/errors";
 
 import { ProfileSetupScreen } from "../account/ProfileSetupScreen";
 import { NotificationListener } from "../notifications/NotificationListener";
@@ -48,16 +50,19 @@ export function SignedInApp() {
 
 function CannotStart({ error, onRetry }: { error: Error; onRetry: () => void }) {
   const { t } = useTranslation();
+  const online = useOnline();
+  const leave = <Button variant="quiet" label={t("signOut")} onPress={signOut} />;
+  if (!online) return <ConnectionRequired onRetry={onRetry}>{leave}</ConnectionRequired>;
   return (
     <Screen frame="bare">
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
-        title={t(isUnreachable(error) ? "offline.title" : "errors.crashTitle")}
+        title={t("errors.crashTitle")}
         message={errorMessage(error)}
         action={{ label: t("retry"), onPress: onRetry }}
       >
-        <Button variant="quiet" label={t("signOut")} onPress={signOut} />
+        {leave}
       </EmptyState>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/Notice";
+import { useHome } from "@/hooks/useHome";
 import { useLostOrder, useUnpaidOrder } from "@/hooks/useUnsettledOrder";
 import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
 import { foundNews } from "@/lib/ordering/wording";
@@ -12,7 +13,11 @@ export function UnsettledOrder() {
   const { t } = useTranslation(["home", "ordering"]);
   const navigation = useNavigation();
   const active = useIsFocused();
-  const isStillWanted = useDraftStore((saved) => unfinishedDraft(saved)?.id === saved.attempt?.draftId);
+  const addresses = useHome().data?.addresses;
+  const wantedAt = useDraftStore((saved) => {
+    const draft = unfinishedDraft(saved);
+    return draft?.id === saved.attempt?.draftId ? draft?.addressId : undefined;
+  });
 
   useUnpaidOrder(active);
   const lost = useLostOrder(active, (order) =>
@@ -26,5 +31,13 @@ export function UnsettledOrder() {
   if (!active) return null;
   if (lost === "checking")
     return <Notice tone="warning" icon="timer-sand" message={t("ordering:lost.checking")} />;
-  return lost && isStillWanted ? <Notice tone="warning" message={t("notPlaced")} /> : null;
+  if (!lost || !addresses?.some(({ id }) => id === wantedAt)) return null;
+  const onPress = () => navigation.navigate("NewOrder", { addressId: wantedAt });
+  return (
+    <Notice
+      tone="warning"
+      message={t("notPlaced")}
+      action={{ label: t("openLost"), onPress, needsConnection: true }}
+    />
+  );
 }
