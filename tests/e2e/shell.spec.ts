@@ -55,6 +55,8 @@ test("a list that never loaded says that there is no connection, then loads by i
 });
 
 test("a server fault at the start is not blamed on the customer's connection", async ({ page, standin }) => {
+  // Held, since its connecting would load Home again before Retry does.
+  await page.routeWebSocket(/socket\.io/, () => {});
   await page.route(pathIs("/home"), serverFault);
   await openSignedIn(page, (await standin.addCustomer()).session);
   await expect(page.getByText("Something failed on our side.")).toBeVisible();
