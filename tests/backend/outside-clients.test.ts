@@ -71,3 +71,9 @@ test.each([
   const { body } = await anonymous.get("/nowhere", undefined, { "accept-language": header });
   expect(body.error.message).toBe(message);
 });
+
+test("the reference requires a body only where one of its fields is required", async () => {
+  const { paths } = await ok(anonymous.get("/openapi.json"));
+  const isRequired = (path) => paths[path].post.requestBody.required;
+  expect(["/orders/{id}/payment", "/orders", "/auth/refresh"].map(isRequired)).toEqual([false, true, true]);
+});
