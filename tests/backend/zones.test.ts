@@ -168,7 +168,8 @@ describe("loading a zone", () => {
 
   test("a time zone is checked, and what is left out stays as it was", async () => {
     const { id, shape } = freshPlot();
-    for (const timeZone of ["America/Queretaro", "-06:00", "CST", ""]) {
+    // Node still takes the last, which PostgreSQL has dropped.
+    for (const timeZone of ["America/Queretaro", "-06:00", "CST", "", "US/Pacific-New"]) {
       expect(await refusalOf(putZone(id, shape, { timeZone }))).toMatchObject({ field: "timeZone" });
     }
     expect(await ok(putZone(id, shape))).toMatchObject({

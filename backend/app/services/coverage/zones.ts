@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from "@gas-delivery/domain/schemas/common";
 import type { ImportReport, NamedZone } from "@gas-delivery/domain/schemas/coverage-admin";
 import type { Zone } from "@gas-delivery/domain/schemas/zone";
-import { and, desc, eq, lt } from "drizzle-orm";
+import { and, desc, eq, lt, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
@@ -40,10 +40,21 @@ export async function listActiveZones(ctx: Context, query: PageQuery): Promise<P
   return toPage(rows, query, (row) => row.seq, presentZone);
 }
 
+const UNKNOWN_TO_DATABASE = "22023";
+
+/** Prices are dated in SQL, and PostgreSQL's list of time zones is not quite Node's. */
+async function checkTimeZone(tx: Tx, timeZone: string, field: string): Promise<void> {
+  await tx.sql.execute(sql`select now() at time zone ${timeZone}`).catch((error: Error) => {
+    const { code } = (error.cause ?? {}) as { code?: string };
+    throw code === UNKNOWN_TO_DATABASE ? invalidField(field, "bad_time_zone") : error;
+  });
+}
+
 /** The zone as it will be stored, and how that compares with what is there. */
-async function planZone(tx: Tx, { id, name, polygon, ...input }: NamedZone, field: string) {
+async function planZone(tx: Tx, { id, name, polygon, ...input }: NamedZone, path = "") {
   const center = pointInside(polygon);
-  if (!center) throw invalidField(field, "geojson_no_polygon");
+  if (!center) throw invalidField(`${path}polygon`, "geojson_no_polygon");
+  if (input.timeZone) await checkTimeZone(tx, input.timeZone, `${path}timeZone`);
   const [old] = await tx.sql.select().from(zones).where(eq(zones.id, id));
   const active = input.active ?? old?.active ?? true;
   const timeZone = input.timeZone ?? old?.timeZone ?? DEFAULT_TIME_ZONE;
@@ -79,7 +90,7 @@ async function changeMap<T>(ctx: Context, change: (tx: Tx) => Promise<T>): Promi
 
 export function saveZone(ctx: Context, zone: NamedZone): Promise<Zone> {
   return changeMap(ctx, async (tx) => {
-    const { fields } = await planZone(tx, zone, "polygon");
+    const { fields } = await planZone(tx, zone);
     await storeZone(tx, fields);
     return presentZone(fields);
   });
@@ -90,7 +101,7 @@ export function importZones(ctx: Context, items: NamedZone[], dryRun: boolean): 
   const load = async (tx: Tx): Promise<ImportReport> => {
     const report = [];
     for (const [index, zone] of items.entries()) {
-      const { fields, outcome } = await planZone(tx, zone, `items.${index}.polygon`);
+      const { fields, outcome } = await planZone(tx, zone, `items.${index}.`);
       if (!dryRun && outcome !== "unchanged") await storeZone(tx, fields);
       report.push({ outcome });
     }
