@@ -8,8 +8,16 @@ const forbid = (files, ...patterns) => ({
   rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
 });
 const frontend = { group: ["**/frontend/**", "@/*", "react", "react-native"], message: "Phone code." };
-const backend = { group: ["**/backend/**", "node:*"], message: "Server code." };
+const backend = { group: ["**/backend/**", "node:*", "drizzle-orm", "fastify"], message: "Server code." };
 const below = (...group) => ({ group, allowTypeImports: true, message: "Imports run one way." });
+const tests = { group: ["**/tests/**"], message: "Test code." };
+/** `folders` are those of backend/app that the layer must not reach, as a regular expression. */
+const serverLayer = (layer, folders, ...packages) =>
+  forbid([`backend/app/${layer}/**/*.ts`], frontend, tests, {
+    regex: [`^(\\.\\./)+(${folders})`, ...packages.map((name) => `^${name}(/|$)`)].join("|"),
+    allowTypeImports: true,
+    message: "Imports run one way.",
+  });
 
 export default defineConfig([
   globalIgnores(["**/dist/", ".data/", "**/.expo/", "frontend/android/", "frontend/ios/", "test-results/"]),
@@ -52,18 +60,12 @@ export default defineConfig([
   },
 
   forbid(["domain/**/*.ts"], frontend, backend),
-  forbid(["backend/**/*.ts"], frontend),
-  forbid(["backend/app/routers/**/*.ts"], frontend, below("**/db/**", "drizzle-orm")),
-  forbid(
-    ["backend/app/services/**/*.ts"],
-    frontend,
-    below("**/routers/**", "**/jobs/**", "**/cli/**", "fastify"),
-  ),
-  forbid(
-    ["backend/app/{db,gateways}/**/*.ts"],
-    frontend,
-    below("**/routers/**", "**/services/**", "**/cli/**"),
-  ),
+  forbid(["backend/**/*.ts"], frontend, tests),
+  serverLayer("{routers,jobs}", "cli|demo|db|sockets", "drizzle-orm"),
+  serverLayer("{http,sockets}", "cli|demo|jobs"),
+  serverLayer("services", "cli|demo|jobs|routers|sockets|http/", "fastify"),
+  serverLayer("{db,gateways}", "cli|demo|jobs|routers|sockets|http/|services"),
+  serverLayer("{lib,config}", "cli|demo|jobs|routers|sockets|http/|services|db|gateways"),
   forbid(["frontend/{app,components}/**/*.{ts,tsx}"], backend, below("@/lib/api/*", "axios")),
   forbid(["frontend/hooks/**/*.{ts,tsx}"], backend, below("@/app/*", "@/components/*", "axios")),
   forbid(["frontend/lib/**/*.{ts,tsx}"], backend, below("@/app/*", "@/components/*", "@/hooks/*")),

@@ -3,7 +3,7 @@ import type { Centavos } from "./money";
 export const IVA_PERCENT = 16;
 
 /** An invoice's figures, which leave IVA out of the price: subtotal − discount + tax = total. */
-export interface InvoiceAmounts {
+interface InvoiceAmounts {
   /** Pesos to six decimals. */
   unitPrice: string;
   subtotal: Centavos;

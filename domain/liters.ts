@@ -15,7 +15,7 @@ export const safeFill = (capacity: number): number => Math.floor((capacity * SAF
 export const mostLitersFor = (capacity: number | null): number =>
   capacity === null ? MAX_LITERS : Math.min(MAX_LITERS, safeFill(capacity));
 
-export type LitersProblem = "liters_out_of_range" | "exceeds_safe_fill";
+type LitersProblem = "liters_out_of_range" | "exceeds_safe_fill";
 
 export function litersProblem(liters: number, capacity: number | null): LitersProblem | null {
   if (liters < MIN_LITERS || liters > MAX_LITERS) return "liters_out_of_range";

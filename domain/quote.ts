@@ -18,7 +18,7 @@ export function quoteOrder(liters: number, pricePerLiter: Centavos, pointsOffere
   return { subtotal, pointsUsed, discount, total, pointsToEarn: pointsEarnedOn(total) };
 }
 
-export interface DeliveryBill {
+interface DeliveryBill {
   pointsUsed: number;
   discount: Centavos;
   finalTotal: Centavos;

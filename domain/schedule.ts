@@ -6,7 +6,7 @@ export type DeliveryWindow = (typeof WINDOWS)[number];
 
 export const MAX_DAYS_AHEAD = 30;
 export const MAX_SCHEDULED_ORDERS = 3;
-export const DELIVERY_HOURS = { from: 8, until: 19 } as const;
+const DELIVERY_HOURS = { from: 8, until: 19 } as const;
 
 export function windowTimes(window: DeliveryWindow): { start: string; end: string } {
   return { start: `${window.slice(0, 2)}:00`, end: `${window.slice(3)}:00` };

@@ -31,7 +31,7 @@ const ANYONE = { S01: "Sin efectos fiscales", CP01: "Pagos" };
 
 export const USE_NAMES: Record<string, string> = { ...BUSINESS, ...PERSONAL, ...ANYONE, CN01: "Nómina" };
 
-export interface Regime {
+interface Regime {
   code: string;
   name: string;
   holders: "individual" | "company" | "both";

@@ -1,7 +1,7 @@
 import { toCentavos, type Centavos } from "./money";
 
 export type NumberProblem = "required" | "not_a_number" | "ambiguous_dot" | "ambiguous_comma" | "not_whole";
-export type Reading = { value: number; problem?: undefined } | { value?: undefined; problem: NumberProblem };
+type Reading = { value: number; problem?: undefined } | { value?: undefined; problem: NumberProblem };
 
 const UNITS = /^(mxn?)?\s*\$?\s*|\s*(l|lts?|litros?|liters?|litres?|mxn|m\.n|pesos?|%|\$)\.?$/gi;
 const PLAIN = /^(\d{1,9}|[1-9]\d{0,2}([, ]\d{3}){1,2})(\.\d{0,2})?$|^\.\d{1,2}$/;

@@ -16,7 +16,7 @@ import { joinInstances } from "./sockets/cluster";
 import { acceptConnections } from "./sockets/connections";
 import { createLiveServer, liveOver, type LiveServer } from "./sockets/live";
 
-export interface ServerParts {
+interface ServerParts {
   settings: Settings;
   /** The server closes it when it stops. */
   db: Database;
@@ -28,7 +28,7 @@ export interface ServerParts {
   beforeListening?: (ctx: Context) => Promise<void>;
 }
 
-export interface RunningServer {
+interface RunningServer {
   /** Where this machine reaches it. */
   url: string;
   app: App;

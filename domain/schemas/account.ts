@@ -24,7 +24,7 @@ export type Tokens = z.infer<typeof tokensSchema>;
 export const sessionSchema = tokensSchema.extend({ user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const passwordInput = z.string().refine((password) => {
+const passwordInput = z.string().refine((password) => {
   const characters = [...password].length;
   return characters >= 8 && characters <= 128;
 }, problem("bad_password"));
@@ -42,8 +42,8 @@ export const refreshInput = z.object({
 });
 export type RefreshInput = z.infer<typeof refreshInput>;
 
-export const nameInput = lineInput(100);
-export const phoneInput = z
+const nameInput = lineInput(100);
+const phoneInput = z
   .string()
   .max(40)
   .overwrite((typed) => readPhone(typed) ?? typed)

@@ -3,7 +3,7 @@ import { ROLES } from "./account";
 import { id, idInput, instant, paragraphInput, type ApiError } from "./common";
 import { orderSchema } from "./order";
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 /** For each sender in a conversation. */
 export const MAX_MESSAGES_PER_MINUTE = 30;
 

@@ -5,7 +5,7 @@ import { coveredAreaSchema } from "./zone";
 export const CHANNEL_KINDS = ["phone", "whatsapp", "email", "web"] as const;
 export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
-export const officialChannelSchema = z.object({
+const officialChannelSchema = z.object({
   kind: z.enum(CHANNEL_KINDS),
   label: z.string(),
   value: z.string().describe("A phone number as +52…, an e-mail address or a web address"),

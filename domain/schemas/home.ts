@@ -19,7 +19,7 @@ const zoneTodaySchema = z.object({
 });
 export type ZoneToday = z.infer<typeof zoneTodaySchema>;
 
-export const homeAddressSchema = addressSchema.extend({
+const homeAddressSchema = addressSchema.extend({
   zone: zoneTodaySchema.nullable().describe("Null outside coverage"),
   lastOrder: z
     .object({ liters: z.number(), paymentMethod: z.enum(PAYMENT_METHODS), taxProfileId: id.nullable() })

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { blankIsAbsent, id, idInput, instant, pageQuery, pesos } from "./common";
 
 /** The part of a tax profile that an invoice keeps for itself. */
-export const taxDataSchema = z.object({
+const taxDataSchema = z.object({
   rfc: z.string(),
   legalName: z.string(),
   taxRegime: z.string(),
@@ -15,7 +15,7 @@ export type TaxData = z.infer<typeof taxDataSchema>;
 export const taxProfileSchema = taxDataSchema.extend({ id, userId: id });
 export type TaxProfile = z.infer<typeof taxProfileSchema>;
 
-export const INVOICE_STATUSES = ["requested", "issued", "failed"] as const;
+const INVOICE_STATUSES = ["requested", "issued", "failed"] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
 export const invoiceSchema = z.object({

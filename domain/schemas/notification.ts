@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { id, instant } from "./common";
 
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
   "confirmed",
   "en_route",
   "delivered",

@@ -8,13 +8,13 @@ import { dateInput, id, idInput, instant, pageQuery, pesos, pesosInput, plainDat
 export const PAYMENT_METHODS = ["cash", "terminal", "card"] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export const PAYMENT_STATUSES = ["none", "authorized", "captured", "refunded", "failed"] as const;
+const PAYMENT_STATUSES = ["none", "authorized", "captured", "refunded", "failed"] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 export const CARD_TYPES = ["credit", "debit"] as const;
 export type CardType = (typeof CARD_TYPES)[number];
 
-export const CANCEL_CAUSES = [
+const CANCEL_CAUSES = [
   "customer",
   "dispatch",
   "replaced",

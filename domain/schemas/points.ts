@@ -14,7 +14,7 @@ export const MOVEMENT_TYPE_OF = {
 export type MovementCause = keyof typeof MOVEMENT_TYPE_OF;
 export type MovementType = (typeof MOVEMENT_TYPE_OF)[MovementCause];
 
-export const pointsMovementSchema = z.object({
+const pointsMovementSchema = z.object({
   id,
   userId: id,
   orderId: id.nullable(),

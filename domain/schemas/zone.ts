@@ -4,13 +4,13 @@ import { latitude, longitude, pesos, plainDate } from "./common";
 
 const rings = z.array(z.array(z.array(z.number())));
 
-export const polygonSchema = z.discriminatedUnion("type", [
+const polygonSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("Polygon"), coordinates: rings }),
   z.object({ type: z.literal("MultiPolygon"), coordinates: z.array(rings) }),
 ]);
 export type ZonePolygon = z.infer<typeof polygonSchema>;
 
-export const pinSchema = z.object({ lat: z.number(), lng: z.number() });
+const pinSchema = z.object({ lat: z.number(), lng: z.number() });
 
 /** A zone by name, with a point inside it for the map to open on. */
 export const coveredAreaSchema = z.object({ id: z.string(), name: z.string(), center: pinSchema });

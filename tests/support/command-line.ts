@@ -19,7 +19,7 @@ export function forbidding(pattern) {
  * Starts `gas-delivery` as a process of its own. It sees only the settings in `env`, never the shell's,
  * so no test can reach a server or a demo that it did not start.
  */
-export function launch(args, { env = {}, command = FROM_SOURCE, input = "", cwd = process.cwd() } = {}) {
+function launch(args, { env = {}, command = FROM_SOURCE, input = "", cwd = process.cwd() } = {}) {
   const child = spawn(command[0], [...command.slice(1), ...args], {
     cwd,
     env: {

@@ -9,7 +9,7 @@ import { BACKOFFICE_KEY } from "./client";
 import { createGatewayFaults } from "./gateway-faults";
 
 /** A clock that can be set, and runs on from there. */
-export function createSettableClock() {
+function createSettableClock() {
   let offset = 0;
   return {
     now: () => new Date(Date.now() + offset),

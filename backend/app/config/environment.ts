@@ -12,7 +12,7 @@ export class BadSettings extends Failure {
 }
 
 /** A rule across several variables. It is given the names that are set, and answers with its complaints. */
-export type Rule = (given: Set<string>) => string[];
+type Rule = (given: Set<string>) => string[];
 
 export const oneOf =
   (names: string[], why: string): Rule =>

@@ -12,7 +12,7 @@ const STALE_MS = 5000;
 const RETRY_MS = 500;
 const isWindows = process.platform === "win32";
 
-export class FolderInUse extends Failure {
+class FolderInUse extends Failure {
   constructor(folder: string) {
     super(`Another process is using the data in ${folder}. Stop it, or choose another DATA_DIR.`);
   }

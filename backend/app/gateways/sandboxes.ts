@@ -11,7 +11,7 @@ import { httpStampingGateway } from "./stamping/http-adapter";
 import { serveStampingSandbox, STAMPING_SANDBOX_PATH } from "./stamping/sandbox/routes";
 import { createStamper, type Stamper } from "./stamping/sandbox/stamper";
 
-export interface Sandboxes {
+interface Sandboxes {
   /** Serves the sandboxes from the server that uses them. */
   router: Router;
   /** The real adapters, pointed at those routes. */

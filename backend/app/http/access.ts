@@ -6,7 +6,7 @@ import { identify, type Caller } from "../services/accounts/callers";
 import type { App } from "./router";
 
 /** `account` is any signed-in customer or agent. */
-export type Access = "public" | "customer" | "agent" | "account" | "backoffice";
+type Access = "public" | "customer" | "agent" | "account" | "backoffice";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -18,7 +18,7 @@ declare module "fastify" {
   }
 }
 
-export const bearerToken = (request: FastifyRequest): string =>
+const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
 
 /** Checks who is calling before the body is read. A route that does not say who may call it stops the start. */

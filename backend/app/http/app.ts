@@ -11,7 +11,7 @@ import { limitRequests } from "./request-limit";
 import type { App, Router } from "./router";
 import { serveWebApp } from "./web-app";
 
-export const BODY_LIMIT_BYTES = 32 * 1024;
+const BODY_LIMIT_BYTES = 32 * 1024;
 
 export async function buildApp(ctx: Context, extraRouters: Router[]): Promise<App> {
   const { trustedProxies } = ctx.settings;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Context } from "../context";
 import type { Job } from "./job";
 
-export interface JobRunner {
+interface JobRunner {
   /** Answers once nothing more is due. */
   catchUp(): Promise<void>;
   /** Answers once the rounds under way have ended. Abort `ctx.stopping` first. */

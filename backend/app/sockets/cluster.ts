@@ -8,7 +8,7 @@ import type { Delivery, LiveServer } from "./live";
 /** Events travel in batches: a NOTIFY for each would double the queries of a busy instance. */
 const GATHER_MS = 20;
 
-export interface Instances {
+interface Instances {
   relay(delivery: Delivery): void;
   leave(): Promise<void>;
 }

@@ -28,7 +28,7 @@ export interface Entry<Item> {
   place(name: string): string;
 }
 
-export interface TableFormat<Name extends string, Item> {
+interface TableFormat<Name extends string, Item> {
   columns: Record<Name, Column>;
   itemOf(row: Row<Name>): Item;
   /** Rows with the same key must agree, and count once. A clash is reported in the column `name`. */

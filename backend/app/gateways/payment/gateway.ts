@@ -10,7 +10,7 @@ export interface Checkout {
   language: Language;
 }
 
-export interface SavedCardCharge {
+interface SavedCardCharge {
   orderId: string;
   cardToken: string;
   amount: Centavos;

@@ -19,7 +19,7 @@ import { issueTokens } from "./sessions";
 import { countAttempt, guess } from "./throttle";
 import { lockUser, presentUser, userByEmail } from "./users";
 
-export const TRIES_PER_CODE = 5;
+const TRIES_PER_CODE = 5;
 
 const wrongCode = () => invalidField("code", "wrong_reset_code");
 

@@ -45,7 +45,7 @@ export const THROTTLES = {
 /** How long an address from which an account's owner has proved themselves answers only to the `pair` limit. */
 const FAMILIAR_FOR = 90 * DAY;
 
-export interface Attempt {
+interface Attempt {
   action: keyof typeof THROTTLES;
   email: string;
   networkAddress: string;

@@ -9,7 +9,7 @@ import { statement } from "../../db/statement";
 import { narrowByLatitude } from "./geometry";
 
 /** The id of the active zone that holds a pin. */
-export type Locate = (pin: Pin) => string | null;
+type Locate = (pin: Pin) => string | null;
 
 interface Shape {
   revision: number;

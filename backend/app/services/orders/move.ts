@@ -8,7 +8,7 @@ import { nextDueAt } from "./due";
 import { effects } from "./effects";
 import { changeOrder, type OrderPatch } from "./store";
 
-export interface MoveRequest extends OrderPatch {
+interface MoveRequest extends OrderPatch {
   status: OrderStatus;
   by: Actor;
 }

@@ -3,7 +3,7 @@ import type { Context } from "../../context";
 import { charges, orders, type ChargeState } from "../../db/schema/orders";
 import { HOUR, later } from "../../lib/time";
 
-export interface StuckCharge {
+interface StuckCharge {
   orderId: string;
   orderNumber: number;
   state: ChargeState;

@@ -6,7 +6,7 @@ import { users } from "../../db/schema/accounts";
 import { pointsMovements } from "../../db/schema/points";
 import { param, params, statement } from "../../db/statement";
 
-export interface Movement {
+interface Movement {
   userId: string;
   cause: MovementCause;
   /** Negative when points leave the balance. */
