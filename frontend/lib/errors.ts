@@ -21,6 +21,10 @@ export const refusalOf = (error: unknown) => (error instanceof RequestError ? er
 /** No connection, a timeout or a 5xx: the server may or may not have done what was asked. */
 export const isUnreachable = (error: unknown) => error instanceof RequestError && error.refusal === null;
 
+/** For a request that names only an id: nothing has that id, or it is no id at all. */
+export const isMissing = (error: unknown) =>
+  ["not_found", "invalid_input"].includes(refusalOf(error)?.code ?? "");
+
 /** Words for any error that are fit to show. */
 export function errorMessage(error: unknown): string {
   if (!(error instanceof RequestError)) return i18n.t("errors.unexpected");
