@@ -107,6 +107,28 @@ test("a customer and an agent talk in two windows", async ({ page, standin, guar
   await expect(page).toHaveURL(`/app/orders/${order.id}`);
 });
 
+test("at a phone's width the console shows one column at a time", async ({ page, standin }) => {
+  const customer = await standin.addCustomer({ profile: { name: "Cliente de muestra angosto" } });
+  await (await openSocket(standin.url, customer)).say("Hola");
+  await openSignedIn(page, (await standin.addAgent()).session, "console");
+  const row = button(page, /Cliente de muestra angosto/);
+
+  await row.click();
+  await expect(row).toBeHidden();
+  await expect(button(page, "Close conversation")).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await box(page).fill("A medio escribir");
+  await page.getByRole("radio", { name: "Customer" }).click();
+  await expect(page.getByText(customer.email)).toBeInViewport({ ratio: 1 });
+  // A message could arrive unseen here.
+  await expect(button(page, "Close conversation")).toBeDisabled();
+  await expectAccessible(page);
+
+  await button(page, "Back to the conversations").click();
+  await row.click();
+  await expect(box(page)).toHaveValue("A medio escribir");
+});
+
 test("the console and the app refuse each other's accounts, and keep their sessions apart", async ({
   page,
   standin,

@@ -10,7 +10,7 @@ const standin = withStandin();
 beforeAll(() => void (jest.requireMock("@/lib/host").surface = "console"));
 afterEach(closeSockets);
 
-test("an agent sees a customer's message and orders, and closes the conversation", async () => {
+test("in a narrow window an agent sees a customer's message and orders, and closes the conversation", async () => {
   await standin.addZone();
   const customer = await standin.addCustomer();
   const order = await customer.order();
@@ -21,7 +21,9 @@ test("an agent sees a customer's message and orders, and closes the conversation
   await (await openSocket(standin.url, customer)).say("Hola");
   fireEvent.press(await screen.findByText("Hola"));
   await within(screen.getByTestId("thread")).findByText("Hola");
-  await screen.findByText(`Order #${order.number}`);
+  fireEvent.press(screen.getByRole("radio", { name: "Customer" }));
+  fireEvent.press(await screen.findByText(`Order #${order.number}`));
+  await screen.findByText(`About order #${order.number}`);
   fireEvent.press(screen.getByRole("button", { name: "Close conversation" }));
 
   await screen.findByText("No open conversations");

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { columns } from "@/components/console/columns";
+import { columns, THREE_COLUMNS_WIDTH } from "@/components/console/columns";
 import { ConsoleSignIn } from "@/components/console/ConsoleSignIn";
 import { ConversationList } from "@/components/console/ConversationList";
 import { OpenConversation } from "@/components/console/OpenConversation";
@@ -23,32 +23,53 @@ export function ConsoleScreen() {
 }
 
 function Desk() {
-  const { t } = useTranslation(["console", "shell"]);
+  const { t } = useTranslation("console");
   const [selectedId, select] = useState<string | null>(null);
+  const narrow = useWindowDimensions().width < THREE_COLUMNS_WIDTH;
+  const showsList = !narrow || !selectedId;
   useConsoleUpdates();
 
   return (
     <>
-      <View style={columns.bar}>
-        <BrandMark size={badgeSize.row} />
-        <Text variant="title" style={layout.fill}>
-          {t("title")}
-        </Text>
-        <LanguageButton />
-        <Button variant="quiet" icon="logout" label={t("shell:signOut")} onPress={signOut} />
-      </View>
+      {showsList && <TopBar />}
       <View style={columns.all}>
-        <View style={columns.side}>
-          <ConversationList selectedId={selectedId} onSelect={select} />
-        </View>
-        {selectedId ? (
-          <OpenConversation key={selectedId} conversationId={selectedId} onClosed={() => select(null)} />
-        ) : (
+        {showsList && (
+          <View style={narrow ? layout.fill : columns.side}>
+            <ConversationList selectedId={selectedId} onSelect={select} />
+          </View>
+        )}
+        {selectedId && (
+          <OpenConversation
+            key={selectedId}
+            conversationId={selectedId}
+            narrow={narrow}
+            onLeave={() => select(null)}
+          />
+        )}
+        {!selectedId && !narrow && (
           <View style={columns.middle}>
             <EmptyState icon="headset" title={t("chooseTitle")} message={t("chooseMessage")} />
           </View>
         )}
       </View>
     </>
+  );
+}
+
+function TopBar() {
+  const { t } = useTranslation(["console", "shell"]);
+  return (
+    <View style={[columns.bar, layout.spread]}>
+      <View style={[layout.row, layout.shrink]}>
+        <BrandMark size={badgeSize.row} />
+        <Text variant="title" style={layout.shrink}>
+          {t("title")}
+        </Text>
+      </View>
+      <View style={[layout.spread, layout.shrink]}>
+        <LanguageButton />
+        <Button variant="quiet" icon="logout" label={t("shell:signOut")} onPress={signOut} />
+      </View>
+    </View>
   );
 }

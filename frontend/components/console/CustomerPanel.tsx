@@ -3,6 +3,7 @@ import { groupThousands } from "@gas-delivery/domain/money";
 import { formatPhone } from "@gas-delivery/domain/phone";
 import type { ConversationDetail } from "@gas-delivery/domain/schemas/chat";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { statusLooks } from "@/components/orders/statusLooks";
 import { Card } from "@/components/ui/Card";
@@ -26,7 +27,10 @@ export function CustomerPanel({ conversation: { customer, orders }, onLink }: Cu
     <>
       <Text variant="heading">{t("customer")}</Text>
       <Card>
-        <Text selectable>{customer.email}</Text>
+        <View>
+          {customer.name && <Text variant="strong">{customer.name}</Text>}
+          <Text selectable>{customer.email}</Text>
+        </View>
         {customer.phone && <DetailRow label={t("phone")} value={formatPhone(customer.phone)} />}
         <DetailRow label={t("points")} value={groupThousands(customer.pointsBalance)} />
       </Card>

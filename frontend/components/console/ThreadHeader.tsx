@@ -1,6 +1,6 @@
 import type { ConversationDetail } from "@gas-delivery/domain/schemas/chat";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
@@ -14,6 +14,8 @@ import { columns } from "./columns";
 
 interface ThreadHeaderProps {
   conversation: ConversationDetail;
+  /** Of the heading: 1 where the console's own title is out of sight. */
+  level: 1 | 2;
   /** The sequence of the newest message on screen. */
   lastSeen: number | undefined;
   onClosed: () => void;
@@ -21,6 +23,7 @@ interface ThreadHeaderProps {
 
 export function ThreadHeader({
   conversation: { id, open, customer },
+  level,
   lastSeen,
   onClosed,
 }: ThreadHeaderProps) {
@@ -38,7 +41,7 @@ export function ThreadHeader({
 
   return (
     <View style={columns.bar}>
-      <Text variant="heading" numberOfLines={1} style={layout.fill}>
+      <Text variant="heading" aria-level={level} numberOfLines={1} style={styles.name}>
         {customer.name ?? customer.email}
       </Text>
       {open ? (
@@ -50,6 +53,7 @@ export function ThreadHeader({
           loading={closing.isPending}
           disabled={lastSeen === undefined}
           needsConnection
+          style={layout.shrink}
         />
       ) : (
         <Pill label={t("closed")} />
@@ -57,3 +61,5 @@ export function ThreadHeader({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: "30%" } });

@@ -3,10 +3,12 @@ import { StyleSheet } from "react-native";
 import { colors } from "@/constants/colors";
 import { space, stroke } from "@/constants/spacing";
 
-/** The console's three columns. The side ones give way first in a narrow window. */
+/** Below this window width the console shows one column at a time. */
+export const THREE_COLUMNS_WIDTH = 1000;
+
 export const columns = StyleSheet.create({
   all: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
-  side: { width: 340, maxWidth: "30%" },
+  side: { width: 320 },
   middle: {
     flex: 1,
     borderLeftWidth: stroke.thin,
@@ -17,7 +19,7 @@ export const columns = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     backgroundColor: colors.card,
