@@ -65,7 +65,7 @@ test("with neither location nor address they are listed by name, until the locat
   breakLocation();
   await open({ address: null });
   await expectOrder("Aeropuerto", "Centro", "Norte");
-  expect(screen.queryByText(/ km$/)).toBeNull();
+  expect(screen.queryByText(/ km/)).toBeNull();
   locateAt(INSIDE);
   fireEvent.press(screen.getByRole("button", { name: "Use my location" }));
   await expectOrder("Centro", "Aeropuerto", "Norte");

@@ -15,8 +15,7 @@ export function StationRow({ station }: { station: Station & { km?: number } }) 
       aria-label={[station.name, distance, station.hours, t("directions")].filter(Boolean).join(", ")}
       icon="gas-station-outline"
       title={station.name}
-      details={station.hours}
-      amount={distance}
+      details={[distance, station.hours]}
       trailingIcon="directions"
       {...linkProps(directionsLink(station))}
     />
