@@ -39,10 +39,11 @@ export function useRequestInvoice(orderId: string) {
 }
 
 /** Where on this device an issued invoice's PDF can be read. */
-export function useInvoicePdf(invoice: Invoice) {
+export function useInvoicePdf(invoice: Invoice, enabled: boolean) {
   return useQuery({
     queryKey: queryKeys.invoicePdf(invoice.id),
     queryFn: async () => keepPrivately(await fetchInvoiceFile(invoice, "pdf")),
+    enabled,
     staleTime: Infinity,
     // The system may empty its cache folder at any time, so the address is not kept for the next visit.
     gcTime: 0,

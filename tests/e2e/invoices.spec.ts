@@ -1,16 +1,14 @@
+import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { REFUSED_RFC } from "../../backend/app/gateways/stamping/sandbox/stamper";
 import { ok, SAMPLE_TAX_PROFILE } from "../support/client";
 import { addInvoicedCustomer } from "../support/invoices";
+import { button, field, shown } from "./support/addresses";
 import { expect, expectAccessible, FAILED_REQUEST, openSignedIn, test } from "./support/fixtures";
+import { profilesOf, typeTaxProfile } from "./support/tax-profiles";
 
 test.beforeEach(({ standin }) => standin.addZone());
-
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const profilesOf = async (customer) => (await ok(customer.get("/tax-profiles"))).items;
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);
@@ -66,6 +64,14 @@ test("the form offers only what fits the RFC and the regime, and asks before los
   await page.getByLabel(/back/i).click();
   await button(page, "Keep editing").click();
   await expect(field(page, "RFC")).toHaveValue("MUES800101AB1");
+});
+
+test("on a small phone, saving without a regime brings its error into view", async ({ page, standin }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSignedIn(page, (await standin.addCustomer()).session, "tax-profile");
+  await typeTaxProfile(page);
+  await button(page, "Save").click();
+  await expect(page.getByText("This is required.").first()).toBeInViewport({ ratio: 1 });
 });
 
 test("an invoice is requested, fails, is corrected, resent and downloaded", async ({ page, standin }) => {
@@ -129,4 +135,45 @@ test("a profile that an open order wants cannot be deleted", async ({ page, stan
   await ok(customer.post(`/orders/${order.id}/cancel`));
   await tryToDelete();
   await expect(page.getByText("No tax profiles yet")).toBeVisible();
+});
+
+test("an invoice that does not exist says so, and leads to the list", async ({ page, standin, guard }) => {
+  guard.allow(FAILED_REQUEST);
+  await openSignedIn(page, (await standin.addCustomer()).session, `invoices/${randomUUID()}`);
+  await expect(page.getByText("We couldn't find this invoice")).toBeVisible();
+  await button(page, "See my invoices").click();
+  await expect(page.getByText("No invoices yet")).toBeVisible();
+});
+
+async function openIssuedInvoice(page, standin) {
+  const customer = await addInvoicedCustomer(standin);
+  const invoice = await ok(customer.askInvoice(await customer.deliveredOrder()));
+  await openSignedIn(page, customer.session, `invoices/${invoice.id}`);
+}
+
+const withViewer = (page, value) =>
+  page.addInitScript((value) => Object.defineProperty(navigator, "pdfViewerEnabled", { value }), value);
+
+for (const [browser, hasViewer, hasTouch] of [
+  ["a browser with no PDF viewer", false, false],
+  ["a phone's browser that claims one", true, true],
+]) {
+  test.describe(browser, () => {
+    test.use({ hasTouch });
+
+    test("is offered the download, not a frame", async ({ page, standin }) => {
+      await withViewer(page, hasViewer);
+      await openIssuedInvoice(page, standin);
+      await expect(page.getByText("Your invoice is ready")).toBeVisible();
+      await expect(page.locator("iframe")).toHaveCount(0);
+      await expectAccessible(page);
+      expect((await download(page, "Download PDF")).text).toMatch(/^%PDF-/);
+    });
+  });
+}
+
+test("a desktop browser with a viewer gets the PDF in a frame", async ({ page, standin }) => {
+  await withViewer(page, true);
+  await openIssuedInvoice(page, standin);
+  await expect(page.getByTitle("Invoice as PDF")).toBeInViewport({ ratio: 1 });
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AddTaxProfileButton } from "@/components/invoices/AddTaxProfileButton";
+import { InvoiceCard } from "@/components/invoices/InvoiceCard";
 import { InvoiceRefusal } from "@/components/invoices/InvoiceRefusal";
 import { NoTaxProfiles } from "@/components/invoices/NoTaxProfiles";
 import { Button } from "@/components/ui/Button";
@@ -28,6 +29,14 @@ export function RequestInvoiceScreen({ route, navigation }: ScreenProps<"Request
   const wantedId = pick.id || earlier?.taxProfileId;
   const chosen = added ?? profiles.find(({ id }) => id === wantedId) ?? profiles[0];
 
+  // Also after a lost reply: asking again, with whichever profile, would only answer this invoice.
+  if (earlier && earlier.status !== "failed") {
+    return (
+      <Screen>
+        <InvoiceCard caption={t("list.order", { number: earlier.orderNumber })} invoice={earlier} />
+      </Screen>
+    );
+  }
   if (!chosen) {
     return (
       <Screen>

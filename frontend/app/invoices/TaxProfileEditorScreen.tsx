@@ -1,8 +1,10 @@
 import type { TaxData, TaxProfile } from "@gas-delivery/domain/schemas/invoice";
 import { taxProfileInput } from "@gas-delivery/domain/schemas/tax-profile";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
+import { DeleteTaxProfileButton } from "@/components/invoices/DeleteTaxProfileButton";
 import { TaxProfileFields } from "@/components/invoices/TaxProfileFields";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,16 +14,14 @@ import { Text } from "@/components/ui/Text";
 import { useHome } from "@/hooks/useHome";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { useDeleteTaxProfile, useSaveTaxProfile, useTaxProfiles } from "@/hooks/useTaxProfiles";
-import { errorMessage } from "@/lib/errors";
-import { askToConfirm } from "@/lib/stores/dialog";
+import { useSaveTaxProfile, useTaxProfiles } from "@/hooks/useTaxProfiles";
 import { raiseToast } from "@/lib/stores/toast";
 
 import type { ScreenProps } from "../navigation/routes";
 
 const BLANK = { rfc: "", legalName: "", taxRegime: "", cfdiUse: "", postalCode: "" };
 
-export function TaxProfileEditorScreen({ route }: ScreenProps<"TaxProfileEditor">) {
+export function TaxProfileEditorScreen({ route, navigation }: ScreenProps<"TaxProfileEditor">) {
   const { t } = useTranslation("invoices");
   const id = route.params?.taxProfileId;
   const stored = useTaxProfiles().find((profile) => profile.id === id);
@@ -32,7 +32,11 @@ export function TaxProfileEditorScreen({ route }: ScreenProps<"TaxProfileEditor"
   if (!id || profile) return <Editor profile={profile} />;
   return (
     <Screen>
-      <EmptyState icon="card-account-details-outline" title={t("editor.missing")} />
+      <EmptyState
+        icon="card-account-details-outline"
+        title={t("editor.missing")}
+        action={{ label: t("editor.seeAll"), onPress: () => navigation.popTo("TaxProfiles") }}
+      />
     </Screen>
   );
 }
@@ -46,13 +50,15 @@ function Editor({ profile }: { profile: TaxProfile | undefined }) {
   const save = useSaveTaxProfile(profile?.id);
   const submit = form.submit(async (values) => {
     await save.mutateAsync(values);
-    raiseToast({ message: t("editor.saved") });
+    raiseToast({ message: t("editor.saved"), tone: "good" });
     leave();
   });
+  const scrollRef = useRef<ScrollView>(null);
   const isWanted = home?.openOrders.some((order) => order.taxProfileId === profile?.id);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <>
           {form.problem && <Notice tone="danger" message={form.problem} />}
@@ -68,36 +74,8 @@ function Editor({ profile }: { profile: TaxProfile | undefined }) {
     >
       <Text tone="secondary">{t("editor.intro")}</Text>
       {isWanted && <Notice message={t("editor.openOrder")} />}
-      <TaxProfileFields form={form} />
-      {profile && <DeleteButton id={profile.id} onDeleted={leave} />}
+      <TaxProfileFields form={form} revealCodes={() => scrollRef.current?.scrollToEnd({ animated: false })} />
+      {profile && <DeleteTaxProfileButton id={profile.id} onDeleted={leave} />}
     </Screen>
-  );
-}
-
-function DeleteButton({ id, onDeleted }: { id: string; onDeleted: () => void }) {
-  const { t } = useTranslation("invoices");
-  const deletion = useDeleteTaxProfile();
-
-  async function confirmAndDelete() {
-    const confirmed = await askToConfirm({
-      title: t("editor.deleteTitle"),
-      message: t("editor.deleteMessage"),
-      confirmLabel: t("editor.deleteConfirm"),
-      destructive: true,
-    });
-    if (confirmed) deletion.mutate(id, { onSuccess: onDeleted });
-  }
-  return (
-    <>
-      {deletion.error && <Notice tone="danger" message={errorMessage(deletion.error)} />}
-      <Button
-        variant="danger"
-        icon="delete-outline"
-        label={t("editor.delete")}
-        loading={deletion.isPending}
-        needsConnection
-        onPress={confirmAndDelete}
-      />
-    </>
   );
 }

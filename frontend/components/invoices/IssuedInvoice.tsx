@@ -1,11 +1,11 @@
 import { formatPesos } from "@gas-delivery/domain/money";
 import type { Invoice, InvoiceFormat } from "@gas-delivery/domain/schemas/invoice";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { layout } from "@/components/ui/layout";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryBoundary } from "@/components/ui/QueryBoundary";
 import { Screen } from "@/components/ui/Screen";
@@ -13,14 +13,15 @@ import { space } from "@/constants/spacing";
 import { useHandOverInvoice, useInvoicePdf } from "@/hooks/useInvoices";
 import { handOverKind } from "@/lib/privateFiles";
 
-import { PdfView } from "./PdfView";
+import { canShowPdf, PdfView } from "./PdfView";
 
 export function IssuedInvoice({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation("invoices");
-  const pdf = useInvoicePdf(invoice);
+  const pdf = useInvoicePdf(invoice, canShowPdf);
   return (
     <Screen
-      scroll={false}
+      // The viewer scrolls by itself.
+      scroll={!pdf.data}
       contentStyle={styles.content}
       footer={
         <ButtonRow>
@@ -34,9 +35,16 @@ export function IssuedInvoice({ invoice }: { invoice: Invoice }) {
         amount={formatPesos(invoice.total)}
         details={[invoice.taxData.rfc, `${t("invoice.uuid")}: ${invoice.uuid}`]}
       />
-      <View style={layout.fill}>
+      {canShowPdf ? (
         <QueryBoundary query={pdf}>{(uri) => <PdfView uri={uri} />}</QueryBoundary>
-      </View>
+      ) : (
+        <EmptyState
+          icon="file-document-outline"
+          tone="good"
+          title={t("invoice.ready")}
+          message={t("invoice.downloadToRead")}
+        />
+      )}
     </Screen>
   );
 }

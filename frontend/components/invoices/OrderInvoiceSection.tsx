@@ -5,7 +5,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Action, Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useHome } from "@/hooks/useHome";
 import { useInvoiceOfOrder } from "@/hooks/useInvoices";
@@ -27,25 +28,11 @@ function DeliveredOrderInvoice({ orderId, until }: { orderId: string; until: str
   const { data: invoice, isError, refetch } = useInvoiceOfOrder(orderId);
   const [openedAt] = useState(Date.now);
 
-  if (invoice) {
-    return (
-      <InvoiceCard title={t("invoice.title")} invoice={invoice}>
-        {invoice.status === "issued" && (
-          <Button
-            variant="secondary"
-            icon="file-document-outline"
-            label={t("invoice.open")}
-            needsConnection
-            onPress={() => navigation.navigate("InvoiceViewer", { invoiceId: invoice.id })}
-          />
-        )}
-      </InvoiceCard>
-    );
-  }
+  if (invoice) return <InvoiceCard caption={t("invoice.title")} invoice={invoice} />;
   if (!offered) return null;
   if (invoice === undefined) {
     const retry = { label: t("retry", { ns: "ui" }), onPress: () => void refetch() };
-    return isError ? <NoInvoice message={t("invoice.unknown")} action={retry} /> : null;
+    return isError ? <NoInvoice message={t("invoice.unknown")} action={retry} /> : <Skeleton rows={1} />;
   }
   if (openedAt >= Date.parse(until)) return <NoInvoice message={t("invoice.tooLate")} />;
   return (
@@ -64,10 +51,9 @@ function DeliveredOrderInvoice({ orderId, until }: { orderId: string; until: str
 function NoInvoice({ message, action }: { message: string; action?: Action }) {
   const { t } = useTranslation("invoices");
   return (
-    <Card>
-      <Text variant="heading">{t("invoice.title")}</Text>
+    <Section caption={t("invoice.title")}>
       <Text tone="secondary">{message}</Text>
       {action && <Button variant="secondary" {...action} />}
-    </Card>
+    </Section>
   );
 }

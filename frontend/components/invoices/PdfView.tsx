@@ -6,6 +6,8 @@ import Pdf from "react-native-pdf";
 import { Notice } from "@/components/ui/Notice";
 import { colors } from "@/constants/colors";
 
+export const canShowPdf: boolean = true;
+
 export function PdfView({ uri }: { uri: string }) {
   const { t } = useTranslation("invoices");
   const [failed, setFailed] = useState(false);

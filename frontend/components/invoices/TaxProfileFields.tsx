@@ -1,6 +1,7 @@
 import { cleanRfc, rfcKind } from "@gas-delivery/domain/rfc";
 import type { TaxData } from "@gas-delivery/domain/schemas/invoice";
 import { findRegime, REGIMES, regimesFor, USE_NAMES } from "@gas-delivery/domain/tax-catalog";
+import { useEffect, useEffectEvent } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -14,10 +15,23 @@ import { CodeField } from "./CodeField";
 /** The uses that can describe a purchase of gas. Every regime allows the last. */
 const GAS_USES = ["G03", "G01", "S01"] as const;
 
-export function TaxProfileFields({ form }: { form: SchemaForm<TaxData> }) {
+interface TaxProfileFieldsProps {
+  form: SchemaForm<TaxData>;
+  /** Scrolls to the regime and the use, which take no focus and so would hide their errors below the fold. */
+  revealCodes: () => void;
+}
+
+export function TaxProfileFields({ form, revealCodes }: TaxProfileFieldsProps) {
   const { t } = useTranslation("invoices");
   const { control } = form;
   const thenTo = (name: keyof TaxData) => leadsTo(() => form.setFocus(name));
+
+  const { errors, submitCount } = form.formState;
+  const revealWrongCode = useEffectEvent(() => {
+    const { taxRegime, cfdiUse, ...elsewhere } = errors;
+    if ((taxRegime || cfdiUse) && Object.keys(elsewhere).length === 0) revealCodes();
+  });
+  useEffect(() => revealWrongCode(), [submitCount]);
 
   return (
     <>
