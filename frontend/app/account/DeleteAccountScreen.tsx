@@ -1,4 +1,6 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
@@ -17,6 +19,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
   const { t } = useTranslation(["account", "shell"]);
   const points = useHome().data?.user.pointsBalance ?? 0;
   const deletion = useDeleteAccount();
+  const scrollRef = useRef<ScrollView>(null);
+  const revealError = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
   async function confirmAndDelete() {
     const confirmed = await askToConfirm({
@@ -25,7 +29,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
       confirmLabel: t("deletion.confirm"),
       destructive: true,
     });
-    if (confirmed) deletion.mutate();
+    if (confirmed) deletion.mutate(undefined, { onError: revealError });
   }
 
   const seeOrders = {
@@ -35,6 +39,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <Button
           variant="danger"
