@@ -3,7 +3,7 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { signOut } from "@/hooks/useSession";
-import { currentSession, replaceTokens } from "@/lib/stores/session";
+import { amendSession, currentSession } from "@/lib/stores/session";
 
 import { ok, SAMPLE_TAX_PROFILE } from "../support/client";
 import { addInvoicedCustomer } from "../support/invoices";
@@ -57,7 +57,7 @@ test("renews a stale token to fetch a file", async () => {
   await openIssuedInvoice();
   await pdfView();
   const session = currentSession();
-  await act(() => replaceTokens(session, { ...session, accessToken: "stale" }));
+  await act(() => amendSession(session, { accessToken: "stale" }));
 
   expect((await share("Share XML")).text).toContain("cfdi:Comprobante");
   expect(currentSession().refreshToken).not.toBe(session.refreshToken);
