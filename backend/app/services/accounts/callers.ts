@@ -1,10 +1,10 @@
-import DataLoader from "dataloader";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Reader } from "../../db/database";
 import { firstOf, wholeRow } from "../../db/packed";
 import { tokens, users, type TokenKind, type UserRow } from "../../db/schema/accounts";
 import { param, statement } from "../../db/statement";
+import { batched } from "../../lib/batched";
 import { Refusal } from "../../lib/refusal";
 import { sha256 } from "../../lib/secrets";
 
@@ -44,19 +44,13 @@ export async function holdersOf(
   return hashes.map((hash) => holders.get(hash) ?? null);
 }
 
-const lookups = new WeakMap<Context, DataLoader<string, Caller | null>>();
+const holderOfAccess = batched((ctx, secrets: readonly string[]) =>
+  holdersOf(ctx, ctx.db, "access", secrets),
+);
 
-/**
- * Tokens are looked up on every request, so that ending a session takes effect at once on every instance.
- * Requests that arrive in the same turn of the event loop share one query, sent after the last of them came.
- */
+/** Tokens are looked up on every request, so that ending a session takes effect at once on every instance. */
 export async function identify(ctx: Context, accessToken: string): Promise<Caller> {
-  let lookup = lookups.get(ctx);
-  if (!lookup) {
-    const options = { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 };
-    lookups.set(ctx, (lookup = new DataLoader((batch) => holdersOf(ctx, ctx.db, "access", batch), options)));
-  }
-  const caller = await lookup.load(accessToken);
+  const caller = await holderOfAccess(ctx, accessToken);
   if (!caller) throw new Refusal("unauthorized");
   return caller;
 }

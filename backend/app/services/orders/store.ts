@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { onlyRow, type Reader, type Tx } from "../../db/database";
 import { users, type UserRow } from "../../db/schema/accounts";
@@ -40,15 +40,14 @@ const CHANGING = [
 export type OrderPatch = Partial<Pick<OrderRow, (typeof CHANGING)[number]>>;
 
 /** A prepared query for the orders that meet a condition, newest first. */
-export function selectOrders(condition: SQL | undefined, limit?: Placeholder) {
-  const select = statement((db) => {
-    const all = db
+function selectOrders(condition: SQL | undefined) {
+  const select = statement((db) =>
+    db
       .select({ order: wholeRow(orders).field })
       .from(orders)
       .where(condition)
-      .orderBy(desc(orders.number));
-    return limit ? all.limit(limit) : all;
-  });
+      .orderBy(desc(orders.number)),
+  );
   return async (reader: Reader, values: Record<string, unknown>): Promise<OrderRow[]> =>
     (await select(reader, values)).map(({ order }) => order);
 }
