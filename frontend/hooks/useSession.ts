@@ -1,9 +1,10 @@
 import type { Credentials, RefreshInput, Session } from "@gas-delivery/domain/schemas/account";
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 
 import { logIn, logOut, register } from "@/lib/api/account";
 import { reportError } from "@/lib/crashReports";
-import { RequestError } from "@/lib/errors";
+import { isUnreachable, refusalOf, RequestError } from "@/lib/errors";
 import { surface } from "@/lib/host";
 import { i18n } from "@/lib/i18n";
 import { askToConfirm } from "@/lib/stores/dialog";
@@ -25,8 +26,22 @@ export async function enterSession({ user, ...tokens }: Session) {
 export const useSignIn = () =>
   useMutation({ mutationFn: async (credentials: Credentials) => enterSession(await logIn(credentials)) });
 
-export const useRegister = () =>
-  useMutation({ mutationFn: async (credentials: Credentials) => enterSession(await register(credentials)) });
+/** An attempt whose reply was lost may have made the account, and then signing in is all that is left. */
+export function useRegister() {
+  const wentUnanswered = useRef(false);
+  async function registerOnce(credentials: Credentials) {
+    try {
+      return await register(credentials);
+    } catch (error) {
+      wentUnanswered.current ||= isUnreachable(error);
+      if (!wentUnanswered.current || refusalOf(error)?.code !== "email_taken") throw error;
+      return logIn(credentials).catch(() => Promise.reject(error));
+    }
+  }
+  return useMutation({
+    mutationFn: async (credentials: Credentials) => enterSession(await registerOnce(credentials)),
+  });
+}
 
 /** Works offline too. */
 export function signOut() {

@@ -68,6 +68,21 @@ test("an invoice that was requested shows in place of the form", async ({ page, 
   await expect(button(page, "Request invoice")).toBeHidden();
 });
 
+test("an account created again is signed in to, with its own password only", async ({ page }) => {
+  await page.goto("/app/");
+  await button(page, "Create an account").click();
+  await field(page, "Email").fill("unheard@example.com");
+  await field(page, "Password").fill(PASSWORD);
+  await loseReply(page, "/auth/register", () => button(page, "Create account").click());
+
+  await field(page, "Password").fill("another sample password");
+  await button(page, "Create account").click();
+  await expect(page.getByText("There is already an account with this email.")).toBeVisible();
+  await field(page, "Password").fill(PASSWORD);
+  await button(page, "Create account").click();
+  await expect(field(page, "Mobile number")).toBeVisible();
+});
+
 test("a password changed again is not refused for the old one", async ({ page, standin }) => {
   const { session, email } = await standin.addCustomer();
   await openSignedIn(page, session, "account/password");
