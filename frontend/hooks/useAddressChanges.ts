@@ -1,35 +1,20 @@
 import type { AddressInput } from "@gas-delivery/domain/schemas/address";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useState } from "react";
 
-import { addAddress, changeAddress, deleteAddress, fetchAddresses } from "@/lib/api/addresses";
-import { isUnreachable, refusalOf } from "@/lib/errors";
+import { addAddress, changeAddress, deleteAddress } from "@/lib/api/addresses";
+import { isMissing } from "@/lib/errors";
 import { queryKeys } from "@/lib/queryKeys";
 import { selectAddress } from "@/lib/stores/selectedAddress";
+import { randomUUID } from "@/lib/uuid";
 
 /** Changes the given address, or adds one and selects it. It settles once Home has the result. */
 export function useSaveAddress(addressId: string | undefined) {
   const queries = useQueryClient();
-  const unanswered = useRef<AddressInput[]>([]);
-
-  /** An attempt whose reply was lost may have been stored all the same, and must not be added twice. */
-  async function storedMeanwhile() {
-    if (unanswered.current.length === 0) return undefined;
-    return (await fetchAddresses()).find((stored) =>
-      unanswered.current.some(
-        ({ label, lat, lng }) => label === stored.label && lat === stored.lat && lng === stored.lng,
-      ),
-    );
-  }
-
+  const [key] = useState(() => randomUUID());
   return useMutation({
-    async mutationFn(input: AddressInput) {
-      const existingId = addressId ?? (await storedMeanwhile())?.id;
-      return existingId ? changeAddress(existingId, input) : addAddress(input);
-    },
-    onError(error, input) {
-      if (isUnreachable(error)) unanswered.current.push(input);
-    },
+    mutationFn: (input: AddressInput) =>
+      addressId ? changeAddress(addressId, input) : addAddress(input, key),
     async onSuccess(saved) {
       await queries.invalidateQueries({ queryKey: queryKeys.home });
       if (!addressId) selectAddress(saved.id);
@@ -43,7 +28,7 @@ export function useDeleteAddress() {
     mutationFn: (addressId: string) =>
       deleteAddress(addressId).catch((error: unknown) => {
         // Already gone: another phone deleted it, or an earlier reply was lost.
-        if (refusalOf(error)?.code !== "not_found") throw error;
+        if (!isMissing(error)) throw error;
       }),
     onSuccess: () => queries.invalidateQueries({ queryKey: queryKeys.home }),
   });

@@ -1,13 +1,13 @@
 import type { Home } from "@gas-delivery/domain/schemas/home";
 import type { TaxData, TaxProfile } from "@gas-delivery/domain/schemas/invoice";
 import { type QueryClient, useMutation, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { addTaxProfile, changeTaxProfile, deleteTaxProfile } from "@/lib/api/taxProfiles";
 import { isMissing } from "@/lib/errors";
 import { queryKeys } from "@/lib/queryKeys";
 import { refetchAfresh } from "@/lib/refetchAfresh";
+import { randomUUID } from "@/lib/uuid";
 
 import { useHome } from "./useHome";
 
@@ -24,20 +24,12 @@ async function updateHome(queries: QueryClient, change: (profiles: TaxProfile[])
   void queries.invalidateQueries({ queryKey: queryKeys.home });
 }
 
-/** The key may have saved a profile already, its reply lost, and the form may have been edited since. */
-async function addOnce(data: TaxData, key: string) {
-  const saved = await addTaxProfile(data, key);
-  const stored: Record<string, string> = saved;
-  const isAsTyped = Object.entries(data).every(([field, value]) => stored[field] === value);
-  return isAsTyped ? saved : changeTaxProfile(saved.id, data);
-}
-
 /** Changes the profile of that id, or adds one. */
 export function useSaveTaxProfile(id: string | undefined) {
   const queries = useQueryClient();
   const [key] = useState(() => randomUUID());
   return useMutation({
-    mutationFn: (data: TaxData) => (id ? changeTaxProfile(id, data) : addOnce(data, key)),
+    mutationFn: (data: TaxData) => (id ? changeTaxProfile(id, data) : addTaxProfile(data, key)),
     // It may have been stored all the same, and someone who finds it in the list will not type it again.
     onError: () => refetchAfresh(queries, queryKeys.home),
     onSuccess: (saved) =>

@@ -13,6 +13,19 @@ const saved = async (customer) => (await ok(customer.get("/addresses?limit=100")
 const defaults = async (customer) => (await saved(customer)).filter((a) => a.isDefault).map((a) => a.label);
 
 describe("saving", () => {
+  test("one key saves one address, however often it comes, and is the customer's own", async () => {
+    for (const customer of [
+      await backend.addCustomer({ address: null }),
+      await backend.addCustomer({ address: null }),
+    ]) {
+      const save = (label) =>
+        ok(customer.post("/addresses", { ...SAMPLE_ADDRESS, label }, { "idempotency-key": "same" }));
+      const [first, repeat] = await Promise.all([save("Casa"), save("Casa")]);
+      expect([repeat, await save("Otra")]).toEqual([first, first]);
+      expect(await saved(customer)).toEqual([{ ...first, userId: customer.id }]);
+    }
+  });
+
   test("an address comes back whole, with null for what was left out", async () => {
     const customer = await backend.addCustomer({ address: null });
     const { status, body } = await tryAdd(customer, { intNumber: "  " });

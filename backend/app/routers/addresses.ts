@@ -1,6 +1,6 @@
 import { addressInput, addressPatch, addressSchema } from "@gas-delivery/domain/schemas/address";
 import { idParams, listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
-import { noContent, type Router } from "../http/router";
+import { addedOnce, noContent, type Router } from "../http/router";
 import { addAddress, deleteAddress, listAddresses, updateAddress } from "../services/coverage/addresses";
 
 const config = { access: "customer" } as const;
@@ -25,11 +25,13 @@ export const addressesRouter: Router = (app, ctx) => {
       config,
       schema: {
         summary: "Save an address, covered or not",
+        ...addedOnce,
         body: addressInput,
         response: { 201: addressSchema },
       },
     },
-    async ({ caller, body }, reply) => reply.code(201).send(await addAddress(ctx, caller.user.id, body)),
+    async ({ caller, headers, body }, reply) =>
+      reply.code(201).send(await addAddress(ctx, caller.user.id, body, headers["idempotency-key"])),
   );
 
   app.patch(

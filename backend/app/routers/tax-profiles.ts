@@ -1,9 +1,7 @@
 import { idParams, listOf, pageQuery } from "@gas-delivery/domain/schemas/common";
 import { taxProfileSchema } from "@gas-delivery/domain/schemas/invoice";
-import { idempotencyKeyInput } from "@gas-delivery/domain/schemas/order";
 import { taxProfileChanges, taxProfileInput } from "@gas-delivery/domain/schemas/tax-profile";
-import { z } from "zod";
-import { noContent, type Router } from "../http/router";
+import { addedOnce, noContent, type Router } from "../http/router";
 import {
   addTaxProfile,
   changeTaxProfile,
@@ -32,8 +30,7 @@ export const taxProfilesRouter: Router = (app, ctx) => {
       config,
       schema: {
         summary: "Save a tax profile",
-        description: "A repeated Idempotency-Key answers the profile that it saved, and changes nothing.",
-        headers: z.looseObject({ "idempotency-key": idempotencyKeyInput.optional() }),
+        ...addedOnce,
         body: taxProfileInput,
         response: { 201: taxProfileSchema },
       },

@@ -12,7 +12,7 @@ import { QueryBoundary } from "@/components/ui/QueryBoundary";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useOrder } from "@/hooks/useOrder";
-import { refusalOf } from "@/lib/errors";
+import { isMissing } from "@/lib/errors";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -45,8 +45,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
     return <Button icon="repeat" label={t("actions.reorder")} onPress={reorder} needsConnection />;
   }
 
-  const refusal = refusalOf(query.error)?.code;
-  if (!query.data && (refusal === "not_found" || refusal === "invalid_input")) {
+  if (!query.data && isMissing(query.error)) {
     const onPress = () => navigation.navigate("Tabs", { screen: "Orders" }, { pop: true });
     return (
       <Screen>

@@ -84,6 +84,8 @@ export const addresses = pgTable(
     /** The active zone that holds the pin; null outside coverage. */
     zoneId: text().references(() => zones.id),
     isDefault: boolean().notNull(),
+    /** Of the request that saved it, if that had one. */
+    idempotencyKey: text(),
   },
   (t) => [
     index().on(t.userId),

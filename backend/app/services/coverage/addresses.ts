@@ -74,8 +74,17 @@ async function markDefault(tx: Tx, address: AddressRow | undefined, isDefault: b
 const defaultOf = (saved: AddressRow[]) => saved.find((address) => address.isDefault);
 const oldestBut = (id: string, saved: AddressRow[]) => saved.find((address) => address.id !== id);
 
-export function addAddress(ctx: Context, userId: string, input: AddressInput): Promise<Address> {
+/** A key that has already saved an address answers that one, and changes nothing. */
+export function addAddress(
+  ctx: Context,
+  userId: string,
+  input: AddressInput,
+  idempotencyKey?: string,
+): Promise<Address> {
   return changeAddresses(ctx, userId, async (tx, saved) => {
+    const earlier = saved.find((address) => address.idempotencyKey === idempotencyKey);
+    if (earlier) return presentAddress(earlier);
+
     if (saved.length >= MAX_ADDRESSES) throw new Refusal("address_limit", { values: { max: MAX_ADDRESSES } });
     const isDefault = saved.length === 0 || input.isDefault === true;
     if (isDefault) await markDefault(tx, defaultOf(saved), false);
@@ -85,6 +94,7 @@ export function addAddress(ctx: Context, userId: string, input: AddressInput): P
       ...input,
       userId,
       isDefault,
+      idempotencyKey,
       pinSource: input.pinSource ?? "outline",
       zoneId: locate(input),
     };

@@ -1,0 +1,1 @@
+ALTER TABLE "addresses" ADD COLUMN "idempotency_key" text;
