@@ -100,6 +100,21 @@ test("pesos and the gauge reading become whole liters", async ({ page, standin }
   expect(await shownOrder(page, customer)).toMatchObject({ litersRequested: 180, total: "1909.80" });
 });
 
+test("liters that the gauge reading leaves no room for are flagged, and can still be ordered", async ({
+  page,
+  standin,
+}) => {
+  const sheet = await openSheet(page, await standin.addCustomer({ address: { tankCapacityL: 300 } }));
+  await sheet.choose("Gauge");
+  await sheet.dialog.getByRole("textbox").fill("70");
+  await sheet.choose("Liters");
+  await expect(sheet.dialog.getByText("From 70% to about 80%")).toBeVisible();
+
+  await sheet.liters.fill("100");
+  await expect(sheet.dialog.getByText("At 70%, about 30 L fit")).toBeVisible();
+  await expect(sheet.confirm).toBeEnabled();
+});
+
 test("an order is scheduled on the server's dates, whatever the phone's clock says", async ({
   page,
   standin,

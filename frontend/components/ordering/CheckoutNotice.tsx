@@ -26,6 +26,12 @@ export function CheckoutNotice({ checkout, draft, hasUnpaidOrder, changedTerms }
   if (refusal) return <Notice tone="danger" message={refusal.message} />;
   if (lost === "not_placed") return <Notice tone="danger" message={t("lost.notPlaced")} />;
   if (payment.isBlocked) return <Notice tone="warning" message={t("payment.blocked")} />;
-  if (hasUnpaidOrder) return <Notice tone="danger" message={payment.problem ?? t("payment.notCompleted")} />;
-  return null;
+  if (!hasUnpaidOrder) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={payment.problem ?? t("payment.notCompleted")}
+      message={t("payment.tryAgain")}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { gaugeRise, mostLitersFor } from "@gas-delivery/domain/liters";
+import { gaugeRise, litersToSafeLevel, mostLitersFor } from "@gas-delivery/domain/liters";
 import { groupThousands } from "@gas-delivery/domain/money";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,15 +22,19 @@ export function TankLevel({ capacity, amount: { mode, liters, level }, onUseLimi
   const limit = mostLitersFor(capacity);
   const rise = gaugeRise(liters ?? 0, capacity);
   const isOver = liters !== null && liters > limit;
+  // Only a warning: a gauge is inexact, and the customer pays for what goes in.
+  const room = level === null ? null : litersToSafeLevel(capacity, level);
+  const mayNotFit = liters !== null && room !== null && liters > room;
 
   function headline() {
     if (liters === null) return t("tank.size", { capacity: groupThousands(capacity) });
-    if (level === null || level + rise > 100) return t("tank.rise", { percent: rise });
+    if (mayNotFit) return t("tank.fits", { level, liters: groupThousands(room) });
+    if (level === null) return t("tank.rise", { percent: rise });
     return t("tank.fromTo", { from: level, to: level + rise });
   }
   return (
     <View style={styles.row}>
-      <TankPicture level={level ?? 0} rise={rise} isOver={isOver} />
+      <TankPicture level={level ?? 0} rise={rise} isOver={isOver || mayNotFit} />
       {isOver ? (
         <Button
           variant="secondary"
@@ -40,7 +44,9 @@ export function TankLevel({ capacity, amount: { mode, liters, level }, onUseLimi
         />
       ) : (
         <View accessible style={styles.beside}>
-          <Text variant="strong">{headline()}</Text>
+          <Text variant="strong" tone={mayNotFit ? "warning" : undefined}>
+            {headline()}
+          </Text>
           <Text variant="detail">
             {mode === "gauge" && liters !== null
               ? t("tank.accuracy")

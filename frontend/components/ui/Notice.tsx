@@ -19,7 +19,7 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = "info", icon, action, style }: NoticeProps) {
   const isError = tone === "danger";
-  useAnnouncement(isError ? message : undefined);
+  useAnnouncement(isError ? [title, message].filter(Boolean).join("\n") : undefined);
   return (
     <View
       role={isError ? "alert" : "status"}

@@ -26,6 +26,7 @@ export const en = {
   tank: {
     rise: "Gauge rises about {{percent}}%",
     fromTo: "From {{from}}% to about {{to}}%",
+    fits: "At {{level}}%, about {{liters}} L fit",
     size: "{{capacity}} L tank",
     limit: "Safe fill: up to {{liters}} L",
     accuracy: "Gauges can be 5% off.",
@@ -50,6 +51,7 @@ export const en = {
       scheduledCard: "We authorize your card the day before.",
     },
     notCompleted: "Payment not completed",
+    tryAgain: "Choose how to pay and confirm again.",
     unknown: "We couldn't check your payment. We'll check again as soon as we can.",
     waiting: "Finish paying in the payment window.",
     blocked: "Your browser didn't open the payment window.",
@@ -126,6 +128,7 @@ export const es: typeof en = {
   tank: {
     rise: "Llena un {{percent}}% aprox.",
     fromTo: "Del {{from}}% al {{to}}% aprox.",
+    fits: "Al {{level}}% caben unos {{liters}} L",
     size: "Tanque de {{capacity}} L",
     limit: "Llenado seguro: hasta {{liters}} L",
     accuracy: "El medidor puede variar un 5%.",
@@ -150,6 +153,7 @@ export const es: typeof en = {
       scheduledCard: "Tu tarjeta se autoriza un día antes.",
     },
     notCompleted: "Pago no completado",
+    tryAgain: "Elige cómo pagar y confirma de nuevo.",
     unknown: "No pudimos verificar tu pago. Lo revisaremos en cuanto sea posible.",
     waiting: "Termina de pagar en la ventana de pago.",
     blocked: "Tu navegador no abrió la ventana de pago.",
