@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openAuthSessionAsync } from "expo-web-browser";
+import { AccessibilityInfo } from "react-native";
 
 import * as orderingApi from "@/lib/api/ordering";
 import { fromPlainDate } from "@/lib/dates";
@@ -43,6 +44,17 @@ test("an order is stepped, discounted and placed", async () => {
   await press("switch", "Use points");
   expect(screen.getByTestId("total")).toHaveTextContent(/\$980\.00/);
   expect(await confirm(customer)).toMatchObject({ litersRequested: 100, pointsUsed: 200, total: "980.00" });
+});
+
+test("the sheet that waits behind Home says nothing until it is opened", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+  await renderApp({ session: (await standin.addCustomer()).session });
+  await screen.findByTestId("total", { includeHiddenElements: true });
+  expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull();
+  expect(announce).not.toHaveBeenCalled();
+
+  await press("button", "Order gas");
+  await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringContaining("$1,000.00")));
 });
 
 test("the key is on disk before the order is posted", async () => {

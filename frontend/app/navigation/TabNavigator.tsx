@@ -10,6 +10,7 @@ import { HomeScreen } from "../home/HomeScreen";
 import { OrdersScreen } from "../orders/OrdersScreen";
 import { PointsScreen } from "../points/PointsScreen";
 import type { TabRoutes } from "./routes";
+import { useOrderSheetReady } from "./useOrderSheetReady";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -23,6 +24,7 @@ const tabs = [
 export function TabNavigator() {
   const { t } = useTranslation();
   useListsKeptReady();
+  useOrderSheetReady();
 
   const tabBar = ({ state, navigation }: BottomTabBarProps) => (
     <TabBar

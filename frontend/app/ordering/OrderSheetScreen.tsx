@@ -1,7 +1,7 @@
 import { isOpen } from "@gas-delivery/domain/order-status";
 import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback } from "react";
+import { Activity, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OrderForm } from "@/components/ordering/OrderForm";
@@ -10,10 +10,12 @@ import { SheetHeader } from "@/components/ordering/SheetHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useDrawnAhead } from "@/hooks/useDrawnAhead";
 import { useHome } from "@/hooks/useHome";
 import { usePastOrder } from "@/hooks/usePastOrder";
 import { useSelectedAddress } from "@/hooks/useSelectedAddress";
 import { errorMessage } from "@/lib/errors";
+import { unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -27,6 +29,8 @@ export function OrderSheetScreen() {
   const selected = useSelectedAddress();
   const past = usePastOrder(params?.reorderId);
   const address = home?.addresses.find(({ id }) => id === params?.addressId) ?? selected;
+  const saved = unfinishedDraft(useDraftStore.getState());
+  const { isOpened, edition } = useDrawnAhead(active, [home, address, past.data, saved]);
   const leave = useCallback(() => navigation.goBack(), [navigation]);
 
   function showOrder({ id, status }: Order) {
@@ -46,23 +50,27 @@ export function OrderSheetScreen() {
     return <Skeleton />;
   }
 
+  if (!isOpened && !address?.zone?.price) return null;
+  // Hidden, it runs no effect: it is not measured, asks for nothing and announces nothing.
   return (
-    <Sheet label={t("titles.NewOrder")} active={active} onClosed={leave}>
-      {home && address && (past.data || !params?.reorderId) ? (
-        <OrderForm
-          home={home}
-          address={address}
-          pastOrder={past.data}
-          active={active}
-          onMove={(addressId) => navigation.setParams({ addressId })}
-          onOrder={showOrder}
-        />
-      ) : (
-        <>
-          <SheetHeader />
-          {standIn()}
-        </>
-      )}
-    </Sheet>
+    <Activity mode={isOpened ? "visible" : "hidden"}>
+      <Sheet key={edition} label={t("titles.NewOrder")} active={active} onClosed={leave}>
+        {home && address && (past.data || !params?.reorderId) ? (
+          <OrderForm
+            home={home}
+            address={address}
+            pastOrder={past.data}
+            active={active}
+            onMove={(addressId) => navigation.setParams({ addressId })}
+            onOrder={showOrder}
+          />
+        ) : (
+          <>
+            <SheetHeader />
+            {standIn()}
+          </>
+        )}
+      </Sheet>
+    </Activity>
   );
 }

@@ -1,5 +1,7 @@
 import { groupThousands } from "@gas-delivery/domain/money";
 import type { Home, HomeAddress } from "@gas-delivery/domain/schemas/home";
+import { useIsFocused } from "@react-navigation/native";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,10 +18,15 @@ interface NextOrderLineProps {
   address: HomeAddress;
 }
 
+const ignoreChanges = () => () => {};
+
 /** Says what "Order gas" will open with, so that the second tap is never a surprise. */
 export function NextOrderLine({ home, address }: NextOrderLineProps) {
   const { t } = useTranslation("home");
-  const saved = useDraftStore((state) => unfinishedDraft(state));
+  // Under the sheet, each step of the amount would redraw this line unseen.
+  const saved = useSyncExternalStore(useIsFocused() ? useDraftStore.subscribe : ignoreChanges, () =>
+    unfinishedDraft(useDraftStore.getState()),
+  );
   const draft =
     saved?.addressId === address.id && !sameChoices(saved, usualDraft(saved.id, address, home))
       ? saved

@@ -9,7 +9,7 @@ import {
   useState,
 } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "@/components/ui/layout";
@@ -21,7 +21,7 @@ import { useDialogKeys } from "./sheetKeyboard";
 /** One height for every state, so that neither the stepper nor Confirm moves under a finger. */
 const SHEET_HEIGHT = 800;
 const SNAP_POINTS = ["100%"];
-const SLIDE = { duration: 140 };
+const SLIDE = { duration: 120, easing: Easing.out(Easing.cubic) };
 
 export const CloseSheet = createContext(() => {});
 

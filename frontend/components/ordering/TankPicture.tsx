@@ -1,5 +1,4 @@
 import { SAFE_FILL_PERCENT } from "@gas-delivery/domain/liters";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/constants/colors";
@@ -20,29 +19,16 @@ export function TankPicture({ level, rise, isOver }: TankPictureProps) {
   const added = Math.min(rise, 100 - level);
   return (
     <View aria-hidden style={styles.picture}>
-      <View style={styles.valve} />
+      {valve}
       <View style={styles.body}>
         <View style={[styles.added, isOver && styles.over, { height: `${added}%` }]} />
         <View style={[styles.present, { height: `${level}%` }]} />
-        <SafeMark />
+        {safeMark}
       </View>
-      <View style={styles.legs}>
-        <View style={styles.leg} />
-        <View style={styles.leg} />
-      </View>
+      {legs}
     </View>
   );
 }
-
-const SafeMark = memo(function SafeMark() {
-  return (
-    <View style={styles.mark}>
-      {Array.from({ length: 10 }, (_, dash) => (
-        <View key={dash} style={styles.dash} />
-      ))}
-    </View>
-  );
-});
 
 const steel = colors.textSecondary;
 
@@ -86,3 +72,19 @@ const styles = StyleSheet.create({
     backgroundColor: steel,
   },
 });
+
+// Made once, so that a step of the amount redraws only the gas.
+const valve = <View style={styles.valve} />;
+const safeMark = (
+  <View style={styles.mark}>
+    {Array.from({ length: 10 }, (_, dash) => (
+      <View key={dash} style={styles.dash} />
+    ))}
+  </View>
+);
+const legs = (
+  <View style={styles.legs}>
+    <View style={styles.leg} />
+    <View style={styles.leg} />
+  </View>
+);

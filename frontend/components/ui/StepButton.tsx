@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors } from "@/constants/colors";
 import { radius, space } from "@/constants/spacing";
+import { pressOnLift } from "./pressOnLift";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -28,15 +29,17 @@ export const StepButton = memo(function StepButton({ delta, onStep, disabled = f
     return () => clearInterval(timer);
   }, [held, onStep, delta]);
 
+  const step = () => onStep(delta);
   const amount = Math.abs(delta);
   return (
     <Touchable
       aria-label={t(delta < 0 ? "decrease" : "increase", { amount })}
       disabled={disabled}
       delayLongPress={holdMs}
-      onPress={() => onStep(delta)}
+      onPress={step}
+      {...(held || disabled ? undefined : pressOnLift(step))}
       onLongPress={() => {
-        onStep(delta);
+        step();
         setHeld(true);
       }}
       onPressOut={() => setHeld(false)}

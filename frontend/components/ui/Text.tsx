@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { colors } from "@/constants/colors";
 import { largeTypeMaxScale, textStyles, type TextVariant } from "@/constants/typography";
@@ -37,16 +38,16 @@ const alignStyles = StyleSheet.create({
   right: { textAlign: "right" },
 });
 
-export function Text({ variant = "body", tone, align, style, ...rest }: TextProps) {
+export const Text = memo(function Text({ variant = "body", tone, align, role, style, ...rest }: TextProps) {
   const muted = variant === "detail" || variant === "caption";
   const large = variant === "title" || variant === "figure";
   const color = toneStyles[tone ?? (muted ? "secondary" : "primary")];
   return (
     <NativeText
-      {...(rest.role ? undefined : headingProps[variant])}
+      {...(role ? { role } : headingProps[variant])}
       maxFontSizeMultiplier={large ? largeTypeMaxScale : undefined}
       {...rest}
       style={[textStyles[variant], color, align && alignStyles[align], style]}
     />
   );
-}
+});

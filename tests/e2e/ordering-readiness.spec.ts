@@ -1,0 +1,91 @@
+import { ok, SAMPLE_ADDRESS } from "../support/client";
+import { expect, openSignedIn, test } from "./support/fixtures";
+import { openSheet, orderSheet } from "./support/order-sheet";
+
+test.use({ hasTouch: true });
+test.beforeEach(({ standin }) => standin.addZone());
+
+async function waitForSheetAhead(page) {
+  await expect(page.getByTestId("total")).toBeAttached();
+  await expect(page.getByTestId("total")).toBeHidden();
+  return orderSheet(page);
+}
+
+test("the sheet that waits behind Home opens on the latest order and price, as no news", async ({
+  page,
+  standin,
+}) => {
+  const customer = await standin.addCustomer();
+  await Promise.all([page.waitForEvent("websocket"), openSignedIn(page, customer.session)]);
+  const sheet = await waitForSheetAhead(page);
+
+  const { id } = await customer.order({ liters: 170, paymentMethod: "terminal" });
+  await standin.setPrice("11.00");
+  await standin.deliver(id);
+  await expect(page.getByText(/Last time: 170 L/)).toBeVisible();
+  await sheet.orderGas.tap();
+
+  await expect(sheet.liters).toHaveValue("170");
+  await expect(sheet.total).toContainText("$1,870.00");
+  await expect(sheet.dialog.getByRole("radio", { checked: true })).toContainText(["Liters", "Terminal"]);
+  await expect(sheet.dialog.getByRole("alert")).toHaveCount(0);
+});
+
+test("the waiting sheet follows the address chosen on Home", async ({ page, standin }) => {
+  const customer = await standin.addCustomer();
+  await ok(customer.post("/addresses", { ...SAMPLE_ADDRESS, label: "Taller", tankCapacityL: 100 }));
+  await openSignedIn(page, customer.session);
+  const sheet = await waitForSheetAhead(page);
+
+  await page.getByRole("button", { name: /Casa/ }).tap();
+  await page.getByRole("radio", { name: /Taller/ }).tap();
+  await sheet.orderGas.tap();
+
+  await expect(sheet.button(/Taller/)).toBeVisible();
+  await expect(sheet.liters).toHaveValue("80");
+});
+
+test("a draft that expires while the sheet waits is not shown", async ({ page, standin }) => {
+  const sheet = await openSheet(page, await standin.addCustomer());
+  await sheet.liters.fill("333");
+  await sheet.button("Close").tap();
+  await waitForSheetAhead(page);
+  await expect(page.getByTestId("total")).toContainText("$3,330.00");
+
+  await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+  await sheet.orderGas.tap();
+  await expect(sheet.liters).toHaveValue("100");
+});
+
+test("a finger steps once for each tap, repeats while held, and not at all when it scrolls", async ({
+  page,
+  standin,
+}) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  const sheet = await openSheet(page, await standin.addCustomer());
+  const add = sheet.button("Add 10");
+  await sheet.liters.focus();
+
+  await add.tap();
+  await add.tap();
+  await expect(sheet.liters).toHaveValue("120");
+  await expect(sheet.liters).toBeFocused();
+
+  const devtools = await page.context().newCDPSession(page);
+  const box = await add.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const touch = (type, ...touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+  await touch("touchStart", { x, y });
+  await expect.poll(async () => Number(await sheet.liters.inputValue())).toBeGreaterThan(140);
+  await touch("touchEnd");
+  await sheet.liters.fill("200");
+
+  await touch("touchStart", { x, y });
+  await Promise.all([20, 40, 60].map((distance) => touch("touchMove", { x, y: y - distance })));
+  await touch("touchEnd");
+  await expect
+    .poll(() => page.getByTestId("order-form").evaluate((form) => form.scrollTop))
+    .toBeGreaterThan(0);
+  await expect(sheet.liters).toHaveValue("200");
+});
