@@ -129,8 +129,7 @@ test("Home follows a zone as it opens without a price, gets one, and is switched
   await expect(phoneLine(page)).toBeVisible();
 
   await standin.setPrice("10.61", undefined, zone.id);
-  await page.reload();
-  await expect(page.getByText("$10.61")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "$10.61" })).toBeVisible();
   await expect(phoneLine(page)).toBeHidden();
 
   await standin.addZone({ ...zone, active: false });

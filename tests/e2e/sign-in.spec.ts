@@ -91,3 +91,42 @@ test("two tabs with an expired token share one refresh and both stay signed in",
   for (const window of [page, other]) await expect(tab(window, "Home")).toBeVisible();
   expect(refreshes).toHaveLength(1);
 });
+
+test("a page without crypto.randomUUID, as over plain HTTP, renews its session and opens an order", async ({
+  page,
+  standin,
+  guard,
+}) => {
+  guard.allow(FAILED_REQUEST);
+  await standin.addZone();
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+  const refresh = page.waitForRequest("**/auth/refresh");
+  await openSignedIn(page, { ...(await newSession(standin)), accessToken: "expired" });
+  expect((await refresh).postDataJSON().retryKey).toMatch(
+    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+  );
+  await button(page, "Order gas").click();
+  await expect(page.getByRole("dialog").getByRole("button", { name: /Confirm/ })).toBeEnabled();
+});
+
+test("a stored session that cannot be read at start is kept, and Retry opens it", async ({
+  page,
+  standin,
+}) => {
+  await openSignedIn(page, await newSession(standin));
+  await expect(tab(page, "Home")).toBeVisible();
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === "app.session" && !document.body.dataset.unlocked) throw new Error("Locked");
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(page.getByText("We couldn't open your session")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.evaluate(() => (document.body.dataset.unlocked = "yes"));
+  await button(page, "Retry").click();
+  await expect(tab(page, "Home")).toBeVisible();
+});

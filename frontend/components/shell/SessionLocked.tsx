@@ -10,7 +10,7 @@ import { restoreSession } from "@/hooks/useStartup";
 export function SessionLocked() {
   const { t } = useTranslation();
   return (
-    <Screen frame="bare">
+    <Screen frame="bare" title={t("appName")}>
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
