@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
 import { signedInLinking, signedOutLinking } from "@/app/navigation/linking";
@@ -96,10 +96,34 @@ describe("without logging an error", () => {
   });
 });
 
+const nativeScreens = () =>
+  screen.root.findAll(({ type }) => /^RNS(Modal)?Screen$/.test(type)).map(({ props }) => props);
+
+describe("with the order sheet drawn ahead", () => {
+  beforeEach(async () => {
+    await renderApp({ session: customer.session });
+    await screen.findByTestId("total", { includeHiddenElements: true });
+  });
+
+  test("a link opens it", async () => {
+    const [, receive] = jest.mocked(Linking.addEventListener).mock.calls.findLast(([name]) => name === "url");
+    act(() => receive({ url: "gasdelivery://app/new-order" }));
+    expect(await screen.findByRole("button", { name: "Confirm" })).toBeOnTheScreen();
+  });
+
+  test("the last native screen, which iOS consults for the swipe back, asks for the ordinary one", async () => {
+    fireEvent.press(screen.getByRole("button", { name: "Chat" }));
+    await waitFor(() => expect(nativeScreens().at(-2).screenId).toMatch(/^Chat/));
+
+    const last = nativeScreens().at(-1);
+    expect(last).toMatchObject({ activityState: 0, swipeDirection: "horizontal" });
+    expect(last.customAnimationOnSwipe).toBeFalsy();
+  });
+});
+
 describe("with the order sheet open", () => {
   const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-  const presentations = () =>
-    screen.root.findAll(({ type }) => /^RNS(Modal)?Screen$/.test(type)).map((s) => s.props.stackPresentation);
+  const presentations = () => nativeScreens().map(({ stackPresentation }) => stackPresentation);
 
   beforeEach(async () => {
     jest.mocked(Linking.addEventListener).mockClear();

@@ -40,6 +40,9 @@ export function SignedInNavigator() {
             // "Contained" keeps the offline banner and toasts above the sheet on iOS.
             presentation: "containedTransparentModal",
             animation: "none",
+            // iOS takes the swipe back from the stack's last screen, which the sheet is while it waits unseen.
+            // Left vertical, as for any modal, it would spoil that swipe on every other screen.
+            gestureDirection: "horizontal",
             headerShown: false,
             contentStyle: { backgroundColor: colors.transparent },
           }}
