@@ -1,5 +1,5 @@
 import { ok, SAMPLE_ADDRESS } from "../support/client";
-import { expect, openSignedIn, test } from "./support/fixtures";
+import { expect, FAILED_REQUEST, openSignedIn, test } from "./support/fixtures";
 import { openSheet, orderSheet } from "./support/order-sheet";
 
 test.use({ hasTouch: true });
@@ -55,6 +55,56 @@ test("a draft that expires while the sheet waits is not shown", async ({ page, s
   await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
   await sheet.orderGas.tap();
   await expect(sheet.liters).toHaveValue("100");
+});
+
+test("a sheet left by a jump back through the browser's history opens afresh", async ({ page, standin }) => {
+  const customer = await standin.addCustomer();
+  const older = await customer.order({ liters: 170 });
+  await standin.deliver(older.id);
+  await standin.deliver((await customer.order({ liters: 60 })).id);
+  await openSignedIn(page, customer.session, "orders");
+  const sheet = await waitForSheetAhead(page);
+  await page.getByTestId("past-order").filter({ hasText: "170 L" }).tap();
+  await page.getByRole("button", { name: "Order again" }).tap();
+  await expect(sheet.liters).toHaveValue("170");
+
+  await page.evaluate(() => history.go(-2));
+  await page.getByRole("tab", { name: "Home" }).tap();
+  await sheet.orderGas.tap();
+  await expect(sheet.liters).toHaveValue("60");
+});
+
+test("the waiting sheet follows the language", async ({ page, standin }) => {
+  await openSignedIn(page, (await standin.addCustomer()).session, "account");
+  await waitForSheetAhead(page);
+  await page.getByRole("radio", { name: "Español" }).tap();
+  await page.getByRole("tab", { name: "Inicio" }).tap();
+  await page.getByRole("button", { name: "Pedir gas" }).tap();
+  const dialog = page.getByRole("dialog");
+  await expect(dialog.getByRole("button", { name: "Confirmar" })).toBeEnabled();
+  const drawnAhead = await dialog.ariaSnapshot();
+
+  await page.reload();
+  await expect.poll(() => dialog.ariaSnapshot()).toBe(drawnAhead);
+});
+
+test("a sheet drawn while an order was being sent can confirm once that has failed", async ({
+  page,
+  standin,
+  guard,
+}) => {
+  guard.allow(FAILED_REQUEST);
+  const sheet = await openSheet(page, await standin.addCustomer());
+  const posted = new Promise((hold) => page.route("**/orders", hold, { times: 1 }));
+  await sheet.confirm.tap();
+  const post = await posted;
+  await sheet.button("Close").tap();
+  await waitForSheetAhead(page);
+  await post.fulfill({ status: 500, json: {} });
+  await page.getByRole("button", { name: "Open order" }).tap();
+
+  await sheet.confirm.tap();
+  await expect(page.getByText("Order placed")).toBeVisible();
 });
 
 test("a finger steps once for each tap, repeats while held, and not at all when it scrolls", async ({

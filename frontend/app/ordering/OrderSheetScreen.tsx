@@ -30,7 +30,7 @@ export function OrderSheetScreen() {
   const past = usePastOrder(params?.reorderId);
   const address = home?.addresses.find(({ id }) => id === params?.addressId) ?? selected;
   const saved = unfinishedDraft(useDraftStore.getState());
-  const { isOpened, edition } = useDrawnAhead(active, [home, address, past.data, saved]);
+  const { isOpened, edition } = useDrawnAhead([home, address, past.data, saved]);
   const leave = useCallback(() => navigation.goBack(), [navigation]);
 
   function showOrder({ id, status }: Order) {
