@@ -21,7 +21,7 @@
         display: flex;
         flex: 1;
       }
-      /* The app's own spinner, until its code arrives. */
+      /* The app's own spinner, until its code arrives. After 20 s without it, a link takes its place. */
       #root:empty::before {
         content: "";
         width: 28px;
@@ -30,15 +30,38 @@
         border: 4px solid #cfe4ed;
         border-top-color: #0a7ea4;
         border-radius: 50%;
+        visibility: hidden;
+        animation: wait 0.8s linear 25;
       }
-      @media (prefers-reduced-motion: no-preference) {
-        #root:empty::before {
-          animation: turn 0.75s linear infinite;
+      @keyframes wait {
+        from {
+          visibility: visible;
+        }
+        to {
+          visibility: visible;
+          transform: rotate(1turn);
         }
       }
-      @keyframes turn {
+      @media (prefers-reduced-motion: reduce) {
+        #root:empty::before {
+          animation-timing-function: step-end;
+        }
+      }
+      #stalled {
+        position: fixed;
+        inset: 45% 16px auto;
+        font: 1rem/1.5 sans-serif;
+        text-align: center;
+        color: #086a8a;
+        visibility: hidden;
+        animation: appear 0s 20s forwards;
+      }
+      #root:not(:empty) + #stalled {
+        display: none;
+      }
+      @keyframes appear {
         to {
-          transform: rotate(1turn);
+          visibility: visible;
         }
       }
     </style>
@@ -46,5 +69,6 @@
   <body>
     <noscript>Activa JavaScript para pedir gas. Turn on JavaScript to order gas.</noscript>
     <div id="root"></div>
+    <a id="stalled" href="">Tarda en cargar. Recarga la página.<br />This is taking long. Reload the page.</a>
   </body>
 </html>

@@ -67,6 +67,20 @@ test("a server fault at the start is not blamed on the customer's connection", a
   await expect(button(page, "Order gas")).toBeEnabled();
 });
 
+test("a page whose code never arrives stops waiting and offers to reload", async ({ page }) => {
+  await page.route(/\/index-\w+\.js/, (route) => route.abort());
+  await page.goto("/app/");
+  const reload = page.getByRole("link", { name: /Reload/ });
+  await expect(reload).toBeHidden();
+  // Throws for an animation that has no end.
+  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
+
+  await page.unrouteAll();
+  await reload.click();
+  await expect(button(page, "Sign in")).toBeVisible();
+  await expect(page.locator("#stalled")).toHaveCSS("display", "none");
+});
+
 test("a map that did not download offers Retry inside its frame", async ({ page, standin, guard }) => {
   guard.allow(/MapCanvas/);
   await page.route(/MapCanvas/, (route) => route.abort());
