@@ -3,15 +3,15 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { addAddress, changeAddress, deleteAddress } from "@/lib/api/addresses";
-import { isMissing } from "@/lib/errors";
+import { unlessAlreadyGone } from "@/lib/errors";
 import { queryKeys } from "@/lib/queryKeys";
+import { randomKey } from "@/lib/randomKey";
 import { selectAddress } from "@/lib/stores/selectedAddress";
-import { randomUUID } from "@/lib/uuid";
 
 /** Changes the given address, or adds one and selects it. It settles once Home has the result. */
 export function useSaveAddress(addressId: string | undefined) {
   const queries = useQueryClient();
-  const [key] = useState(() => randomUUID());
+  const [key] = useState(() => randomKey());
   return useMutation({
     mutationFn: (input: AddressInput) =>
       addressId ? changeAddress(addressId, input) : addAddress(input, key),
@@ -25,11 +25,7 @@ export function useSaveAddress(addressId: string | undefined) {
 export function useDeleteAddress() {
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: (addressId: string) =>
-      deleteAddress(addressId).catch((error: unknown) => {
-        // Already gone: another phone deleted it, or an earlier reply was lost.
-        if (!isMissing(error)) throw error;
-      }),
+    mutationFn: (addressId: string) => deleteAddress(addressId).catch(unlessAlreadyGone),
     onSuccess: () => queries.invalidateQueries({ queryKey: queryKeys.home }),
   });
 }

@@ -5,8 +5,8 @@ import { useCallback, useRef, useState } from "react";
 import { type ChangeDraft, moveDraft, reorderDraft, sameChoices, usualDraft } from "@/lib/ordering/draft";
 import { discardDraft, saveDraft, unfinishedDraft, useDraftStore } from "@/lib/ordering/draftStore";
 import { reviewDraft } from "@/lib/ordering/review";
+import { randomKey } from "@/lib/randomKey";
 import { selectAddress } from "@/lib/stores/selectedAddress";
-import { randomUUID } from "@/lib/uuid";
 
 export interface DraftStart {
   home: Home;
@@ -16,7 +16,7 @@ export interface DraftStart {
 }
 
 function open({ home, address, pastOrder }: DraftStart) {
-  const id = randomUUID();
+  const id = randomKey();
   const fresh = pastOrder ? reorderDraft(id, pastOrder, address, home) : usualDraft(id, address, home);
   const saved = unfinishedDraft(useDraftStore.getState());
   const fits = pastOrder ? saved?.reorderId === pastOrder.id : saved?.addressId === address.id;

@@ -4,10 +4,10 @@ import { type QueryClient, useMutation, useQueryClient } from "@tanstack/react-q
 import { useState } from "react";
 
 import { addTaxProfile, changeTaxProfile, deleteTaxProfile } from "@/lib/api/taxProfiles";
-import { isMissing } from "@/lib/errors";
+import { unlessAlreadyGone } from "@/lib/errors";
 import { queryKeys } from "@/lib/queryKeys";
+import { randomKey } from "@/lib/randomKey";
 import { refetchAfresh } from "@/lib/refetchAfresh";
-import { randomUUID } from "@/lib/uuid";
 
 import { useHome } from "./useHome";
 
@@ -27,7 +27,7 @@ async function updateHome(queries: QueryClient, change: (profiles: TaxProfile[])
 /** Changes the profile of that id, or adds one. */
 export function useSaveTaxProfile(id: string | undefined) {
   const queries = useQueryClient();
-  const [key] = useState(() => randomUUID());
+  const [key] = useState(() => randomKey());
   return useMutation({
     mutationFn: (data: TaxData) => (id ? changeTaxProfile(id, data) : addTaxProfile(data, key)),
     // It may have been stored all the same, and someone who finds it in the list will not type it again.
@@ -44,11 +44,7 @@ export function useSaveTaxProfile(id: string | undefined) {
 export function useDeleteTaxProfile() {
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: (id: string) =>
-      deleteTaxProfile(id).catch((error: unknown) => {
-        // Already gone: another phone deleted it, or an earlier reply was lost.
-        if (!isMissing(error)) throw error;
-      }),
+    mutationFn: (id: string) => deleteTaxProfile(id).catch(unlessAlreadyGone),
     onSuccess: (_, id) => updateHome(queries, (profiles) => profiles.filter((profile) => profile.id !== id)),
   });
 }

@@ -25,6 +25,11 @@ export const isUnreachable = (error: unknown) => error instanceof RequestError &
 export const isMissing = (error: unknown) =>
   ["not_found", "invalid_input"].includes(refusalOf(error)?.code ?? "");
 
+/** Fails a deletion, unless another phone has made it, or an earlier request whose reply was lost. */
+export function unlessAlreadyGone(error: unknown) {
+  if (!isMissing(error)) throw error;
+}
+
 /** Words for any error that are fit to show. */
 export function errorMessage(error: unknown): string {
   if (!(error instanceof RequestError)) return i18n.t("errors.unexpected");

@@ -102,9 +102,7 @@ test("a page without crypto.randomUUID, as over plain HTTP, renews its session a
   await page.addInitScript(() => delete Crypto.prototype.randomUUID);
   const refresh = page.waitForRequest("**/auth/refresh");
   await openSignedIn(page, { ...(await newSession(standin)), accessToken: "expired" });
-  expect((await refresh).postDataJSON().retryKey).toMatch(
-    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
-  );
+  expect((await refresh).postDataJSON().retryKey).toMatch(/^[\w-]{21}$/);
   await button(page, "Order gas").click();
   await expect(page.getByRole("dialog").getByRole("button", { name: /Confirm/ })).toBeEnabled();
 });

@@ -1,9 +1,9 @@
 import { tokensSchema } from "@gas-delivery/domain/schemas/account";
 
 import { RequestError } from "@/lib/errors";
+import { randomKey } from "@/lib/randomKey";
 import { setOnline } from "@/lib/stores/connection";
 import { amendSession, currentSession, endSession, loadSession, type Session } from "@/lib/stores/session";
-import { randomUUID } from "@/lib/uuid";
 import { vault } from "@/lib/vault";
 
 import { exchange, isUnauthorized } from "./transport";
@@ -35,7 +35,7 @@ export async function endIfStillStored(session: Session) {
 async function refresh(stale: Session) {
   if (!(await isStillStored(stale))) return;
   const { refreshToken } = stale;
-  const retryKey = currentSession()?.retryKey ?? randomUUID();
+  const retryKey = currentSession()?.retryKey ?? randomKey();
   try {
     // Stored first, so that it outlasts a lost reply and a restart.
     await amendSession(stale, { retryKey });

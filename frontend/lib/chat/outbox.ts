@@ -3,9 +3,9 @@ import { create } from "zustand";
 
 import { probeServer } from "@/lib/api/health";
 import { connectedSocket, type LiveSocket } from "@/lib/live";
+import { randomKey } from "@/lib/randomKey";
 import { isOnline } from "@/lib/stores/connection";
 import { createAccountStore } from "@/lib/stores/createAccountStore";
-import { randomUUID } from "@/lib/uuid";
 
 const ACKNOWLEDGEMENT_MS = 8_000;
 const CONNECTION_MS = 3_000;
@@ -93,7 +93,7 @@ async function attempt(clientId: string, work: () => Promise<void>) {
 
 /** Saves the message, and sends it unless the phone is offline. */
 export function sendMessage(written: WrittenMessage, onSent: OnSent): Promise<void> {
-  const clientId = randomUUID();
+  const clientId = randomKey();
   changeOutbox((unsent) => [...unsent, { ...written, clientId, state: "queued", refusal: null }]);
   return attempt(clientId, async () => transmit(await socketOnceConnected(), clientId, onSent));
 }

@@ -3,13 +3,13 @@ import type { Order, OrderInput } from "@gas-delivery/domain/schemas/order";
 import { findOrderByKey, postOrder } from "@/lib/api/ordering";
 import { fetchOrder } from "@/lib/api/orders";
 import { refusalOf } from "@/lib/errors";
+import { randomKey } from "@/lib/randomKey";
 import { useSessionStore } from "@/lib/stores/session";
-import { randomUUID } from "@/lib/uuid";
 
 import type { Draft } from "./draft";
 import { beginAttempt, clearDoubt, discardDraft, settleAttempt } from "./draftStore";
 
-export interface Placed {
+interface Placed {
   order: Order;
   /** `earlier`: a post whose reply was lost had stored this order, before the draft was changed. */
   from: "this_tap" | "earlier" | "paid_meanwhile";
@@ -17,7 +17,7 @@ export interface Placed {
 
 /** Posts a draft once. Rejects with the server's refusal, or as unreachable with the key left in doubt. */
 export async function placeOrder(draft: Draft, request: OrderInput): Promise<Placed> {
-  const { key, wasInDoubt } = beginAttempt(draft, randomUUID());
+  const { key, wasInDoubt } = beginAttempt(draft, randomKey());
   // If the app dies during the post, the key must already be on disk.
   await useSessionStore.getState().storage?.flush();
   try {
