@@ -6,8 +6,7 @@ test.use({ hasTouch: true });
 test.beforeEach(({ standin }) => standin.addZone());
 
 async function waitForSheetAhead(page) {
-  await expect(page.getByTestId("total")).toBeAttached();
-  await expect(page.getByTestId("total")).toBeHidden();
+  await expect(page.getByTestId("total").filter({ visible: false })).toBeAttached();
   return orderSheet(page);
 }
 
@@ -23,6 +22,7 @@ test("the sheet that waits behind Home opens on the latest order and price, as n
   await standin.setPrice("11.00");
   await standin.deliver(id);
   await expect(page.getByText(/Last time: 170 L/)).toBeVisible();
+  await expect(page.getByText("$11.00 / L").filter({ visible: true })).toBeVisible();
   await sheet.orderGas.tap();
 
   await expect(sheet.liters).toHaveValue("170");
