@@ -20,7 +20,7 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = "md", tone = "brand" }: IconProps) {
   const side = iconSize[size];
   return (
-    <View aria-hidden style={{ width: side, height: side }}>
+    <View aria-hidden style={{ minWidth: side, minHeight: side }}>
       <Glyph name={name} size={side} color={textColors[tone]} style={{ lineHeight: side }} />
     </View>
   );
