@@ -107,6 +107,32 @@ test("a sheet drawn while an order was being sent can confirm once that has fail
   await expect(page.getByText("Order placed")).toBeVisible();
 });
 
+test("back from a screen that covered it, the sheet is whole at once, and can be dragged shut", async ({
+  page,
+  standin,
+}) => {
+  const sheet = await openSheet(page, await standin.addCustomer());
+  await sheet.button(/Add your tank size/).tap();
+  await expect(sheet.dialog).toBeHidden();
+  await page.getByRole("dialog", { includeHidden: true }).evaluate((dialog) => {
+    window.heights = new Set();
+    new ResizeObserver(() => dialog.offsetHeight && window.heights.add(dialog.offsetHeight)).observe(dialog);
+  });
+
+  await page.goBack();
+  await sheet.button("Add 10").tap();
+  await expect(sheet.liters).toHaveValue("110");
+  await expect(sheet.confirm).toBeInViewport({ ratio: 1 });
+  expect(await page.evaluate(() => window.heights.size)).toBe(1);
+
+  const { x, y, width } = await sheet.dialog.boundingBox();
+  await page.mouse.move(x + width / 2, y - 10);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 600, { steps: 10 });
+  await page.mouse.up();
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
 test("a finger steps once for each tap, repeats while held, and not at all when it scrolls", async ({
   page,
   standin,

@@ -3,6 +3,7 @@ import type { Order } from "@gas-delivery/domain/schemas/order";
 import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { Activity, useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { OrderForm } from "@/components/ordering/OrderForm";
 import { Sheet } from "@/components/ordering/Sheet";
@@ -51,9 +52,11 @@ export function OrderSheetScreen() {
   }
 
   if (!isOpened && !address?.zone?.price) return null;
-  // Hidden, it runs no effect: it is not measured, asks for nothing and announces nothing.
+  // Hidden, it runs no effect: it is not measured, asks for nothing and announces nothing. A browser would
+  // measure a covered sheet as having no height, and it would then grow back with Confirm sweeping down.
+  const isShown = Platform.OS === "web" ? active : isOpened;
   return (
-    <Activity mode={isOpened ? "visible" : "hidden"}>
+    <Activity mode={isShown ? "visible" : "hidden"}>
       <Sheet key={edition} label={t("titles.NewOrder")} active={active} onClosed={leave}>
         {home && address && (past.data || !params?.reorderId) ? (
           <OrderForm
