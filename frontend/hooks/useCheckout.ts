@@ -1,7 +1,7 @@
 import { isOpen } from "@gas-delivery/domain/order-status";
 import type { Order, OrderInput } from "@gas-delivery/domain/schemas/order";
 import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { createContext, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { refusalOf } from "@/lib/errors";
@@ -85,3 +85,5 @@ export function useCheckout({ active, unpaidOrderId, onOrder }: CheckoutOptions)
 }
 
 export type Checkout = ReturnType<typeof useCheckout>;
+
+export const CheckoutContext = createContext<Checkout | null>(null);

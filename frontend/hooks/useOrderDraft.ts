@@ -15,7 +15,8 @@ export interface DraftStart {
   pastOrder?: Order;
 }
 
-function open({ home, address, pastOrder }: DraftStart) {
+/** The unfinished draft that fits, or else a new one. */
+export function openDraft({ home, address, pastOrder }: DraftStart) {
   const id = randomKey();
   const fresh = pastOrder ? reorderDraft(id, pastOrder, address, home) : usualDraft(id, address, home);
   const saved = unfinishedDraft(useDraftStore.getState());
@@ -26,13 +27,16 @@ function open({ home, address, pastOrder }: DraftStart) {
   return { draft: saved, isResumed: !sameChoices(saved, fresh) };
 }
 
+export interface OpenedDraft extends DraftStart {
+  opened: ReturnType<typeof openDraft>;
+  unpaidOrderId: string | null;
+}
+
 /** The open sheet's draft. It is saved from the first change on, so a sheet that was only looked at leaves nothing. */
-export function useOrderDraft(start: DraftStart) {
-  const { home, pastOrder } = start;
-  const [opened] = useState(() => open(start));
+export function useOrderDraft(start: OpenedDraft) {
+  const { home, pastOrder, opened, unpaidOrderId } = start;
   const [draft, setDraft] = useState(opened.draft);
   const [isResumed, setResumed] = useState(opened.isResumed);
-  const unpaidOrderId = useDraftStore((saved) => (saved.draft?.id === draft.id ? saved.unpaidOrderId : null));
   const address = home.addresses.find(({ id }) => id === draft.addressId) ?? start.address;
 
   // Stable, so that a step of the amount leaves the sheet's other parts alone.
@@ -65,7 +69,6 @@ export function useOrderDraft(start: DraftStart) {
     draft,
     address,
     review: reviewDraft(draft, address, home, unpaidOrderId),
-    unpaidOrderId,
     /** The sheet opened on an unfinished order and not on the usual one, which the customer must be told. */
     isResumed,
     change,

@@ -45,6 +45,7 @@ export function HomeScreen() {
       // Where it leads to the company's channels, it works offline too.
       needsConnection={!isReferred}
       onPress={() => navigation.navigate("NewOrder")}
+      actsOnLift
       style={!isReferred && styles.mainAction}
     />
   );

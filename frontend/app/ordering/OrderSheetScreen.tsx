@@ -5,7 +5,7 @@ import { Activity, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import { OrderForm } from "@/components/ordering/OrderForm";
+import { OrderFlow } from "@/components/ordering/OrderFlow";
 import { Sheet } from "@/components/ordering/Sheet";
 import { SheetHeader } from "@/components/ordering/SheetHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -59,7 +59,7 @@ export function OrderSheetScreen() {
     <Activity mode={isShown ? "visible" : "hidden"}>
       <Sheet key={edition} label={t("titles.NewOrder")} active={active} onClosed={leave}>
         {home && address && (past.data || !params?.reorderId) ? (
-          <OrderForm
+          <OrderFlow
             home={home}
             address={address}
             pastOrder={past.data}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,10 +21,9 @@ interface AmountPickerProps {
   /** With little room the amount comes first, and the footer shows its error. */
   cramped: boolean;
   onChange: ChangeDraft;
-  onAddCapacity: () => void;
 }
 
-export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }: AmountPickerProps) {
+export function AmountPicker({ draft, review, cramped, onChange }: AmountPickerProps) {
   const { t } = useTranslation("ordering");
   const { amount, supply } = review;
   const { mode } = amount;
@@ -58,7 +58,7 @@ export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }
         maxLength={MAX_TYPED}
       >
         {capacity === null ? (
-          <Button variant="quiet" icon="gauge" label={t("tank.add")} onPress={onAddCapacity} />
+          <AddCapacity addressId={draft.addressId} />
         ) : (
           <TankLevel
             capacity={capacity}
@@ -73,6 +73,13 @@ export function AmountPicker({ draft, review, cramped, onChange, onAddCapacity }
     </>
   );
 }
+
+const AddCapacity = memo(function AddCapacity({ addressId }: { addressId: string }) {
+  const { t } = useTranslation("ordering");
+  const navigation = useNavigation();
+  const edit = () => navigation.navigate("AddressEditor", { addressId });
+  return <Button variant="quiet" icon="gauge" label={t("tank.add")} onPress={edit} />;
+});
 
 interface ModeSwitchProps {
   mode: AmountMode;

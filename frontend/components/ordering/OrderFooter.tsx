@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Button } from "@/components/ui/Button";
 import { FieldMessage } from "@/components/ui/FieldMessage";
@@ -8,7 +10,7 @@ import { Footer } from "@/components/ui/Footer";
 import { layout } from "@/components/ui/layout";
 import { space } from "@/constants/spacing";
 import { useChangedTerms } from "@/hooks/useChangedTerms";
-import type { Checkout } from "@/hooks/useCheckout";
+import { CheckoutContext } from "@/hooks/useCheckout";
 import { useOnline } from "@/hooks/useOnline";
 import type { Draft } from "@/lib/ordering/draft";
 import type { Review } from "@/lib/ordering/review";
@@ -20,23 +22,17 @@ import { Breakdown, PointsToEarn, Total } from "./Summary";
 interface OrderFooterProps {
   draft: Draft;
   review: Review;
-  checkout: Checkout;
   hasUnpaidOrder: boolean;
   /** With little room only the error, the total and Confirm stay here. */
   cramped: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function OrderFooter({
-  draft,
-  review,
-  checkout,
-  hasUnpaidOrder,
-  cramped,
-  onLayout,
-}: OrderFooterProps) {
+export function OrderFooter({ draft, review, hasUnpaidOrder, cramped, onLayout }: OrderFooterProps) {
   const { t } = useTranslation(["ordering", "shell"]);
   const navigation = useNavigation();
+  const checkout = use(CheckoutContext);
+  if (!checkout) throw new Error("The footer belongs in an OrderFlow.");
   const online = useOnline();
   const terms = useChangedTerms(draft.addressId, draft.usePoints, review);
   const { quote, request } = review;
@@ -44,11 +40,12 @@ export function OrderFooter({
   // Once the draft is changed, the unpaid order is no longer what the customer wants to pay.
   const continues = checkout.payment.isBlocked && checkout.sentDraft === draft;
 
-  function confirm() {
+  const confirm = useLatestCallback(() => {
+    if (continues) return checkout.continueToPayment();
     if (!request) return;
     terms.accept();
     checkout.confirm(draft, request);
-  }
+  });
   return (
     <Footer>
       {error ? (
@@ -72,7 +69,7 @@ export function OrderFooter({
         <Button
           variant="commit"
           label={continues ? t("payment.continue") : t("confirm")}
-          onPress={continues ? checkout.continueToPayment : confirm}
+          onPress={confirm}
           loading={checkout.isPlacing || checkout.payment.isPaying}
           disabled={!request}
           needsConnection

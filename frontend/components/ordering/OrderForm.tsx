@@ -1,12 +1,9 @@
-import type { Order } from "@gas-delivery/domain/schemas/order";
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { memo, useCallback, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ReferralNotice } from "@/components/referral/ReferralNotice";
 import { space } from "@/constants/spacing";
-import { useCheckout } from "@/hooks/useCheckout";
-import { type DraftStart, useOrderDraft } from "@/hooks/useOrderDraft";
+import { type OpenedDraft, useOrderDraft } from "@/hooks/useOrderDraft";
 
 import { AddressChoice } from "./AddressChoice";
 import { AmountPicker } from "./AmountPicker";
@@ -20,19 +17,15 @@ import { SheetHeader } from "./SheetHeader";
 import { Breakdown, PointsToEarn } from "./Summary";
 import { useCramped } from "./useCramped";
 
-interface OrderFormProps extends DraftStart {
-  /** False while another screen covers the sheet. */
-  active: boolean;
+interface OrderFormProps extends OpenedDraft {
+  /** The draft is being placed or paid. */
+  isBusy: boolean;
   onMove: (addressId: string) => void;
-  onOrder: (order: Order) => void;
 }
 
-export function OrderForm({ active, onMove, onOrder, ...start }: OrderFormProps) {
-  const { home, pastOrder } = start;
-  const navigation = useNavigation();
-  const { draft, address, review, unpaidOrderId, isResumed, change, moveTo, startOver } =
-    useOrderDraft(start);
-  const checkout = useCheckout({ active, unpaidOrderId, onOrder });
+export const OrderForm = memo(function OrderForm({ isBusy, onMove, ...start }: OrderFormProps) {
+  const { home, pastOrder, unpaidOrderId } = start;
+  const { draft, address, review, isResumed, change, moveTo, startOver } = useOrderDraft(start);
   const { cramped, measure } = useCramped();
   const [isChoosingAddress, setChoosingAddress] = useState(false);
 
@@ -53,7 +46,6 @@ export function OrderForm({ active, onMove, onOrder, ...start }: OrderFormProps)
     onMove(addressId);
   }
 
-  const isBusy = checkout.isPlacing || checkout.payment.isPaying;
   const lostItsAddress =
     pastOrder !== undefined && !home.addresses.some(({ id }) => id === pastOrder.addressId);
   const remarks = (
@@ -82,13 +74,7 @@ export function OrderForm({ active, onMove, onOrder, ...start }: OrderFormProps)
         {review ? (
           <>
             {!cramped && remarks}
-            <AmountPicker
-              draft={draft}
-              review={review}
-              cramped={cramped}
-              onChange={change}
-              onAddCapacity={() => navigation.navigate("AddressEditor", { addressId: address.id })}
-            />
+            <AmountPicker draft={draft} review={review} cramped={cramped} onChange={change} />
             {cramped && remarks}
             <View
               onLayout={({ nativeEvent }) => (deliveryTop.current = nativeEvent.layout.y)}
@@ -127,7 +113,6 @@ export function OrderForm({ active, onMove, onOrder, ...start }: OrderFormProps)
         <OrderFooter
           draft={draft}
           review={review}
-          checkout={checkout}
           hasUnpaidOrder={unpaidOrderId !== null}
           cramped={cramped}
           onLayout={measure}
@@ -135,7 +120,7 @@ export function OrderForm({ active, onMove, onOrder, ...start }: OrderFormProps)
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors } from "@/constants/colors";
 import { radius, space, stroke } from "@/constants/spacing";
 import { useOnline } from "@/hooks/useOnline";
 import { Icon, type IconName } from "./Icon";
 import { Text, textColors, type TextTone } from "./Text";
-import { Touchable } from "./Touchable";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 const looks = {
   commit: { fill: colors.commit, border: colors.commit, tone: "onFill" },
@@ -16,7 +17,7 @@ const looks = {
 
 const unavailableLook = { fill: colors.control, border: colors.control, tone: "secondary" } as const;
 
-interface ButtonProps {
+interface ButtonProps extends Pick<TouchableProps, "actsOnLift"> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof looks;
@@ -36,7 +37,7 @@ export type Action = Pick<
   "label" | "onPress" | "icon" | "loading" | "disabled" | "needsConnection"
 >;
 
-export function Button({
+export const Button = memo(function Button({
   label,
   variant = "brand",
   icon,
@@ -72,7 +73,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

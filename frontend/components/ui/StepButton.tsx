@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors } from "@/constants/colors";
 import { radius, space } from "@/constants/spacing";
-import { pressOnLift } from "./pressOnLift";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -37,7 +36,7 @@ export const StepButton = memo(function StepButton({ delta, onStep, disabled = f
       disabled={disabled}
       delayLongPress={holdMs}
       onPress={step}
-      {...(held || disabled ? undefined : pressOnLift(step))}
+      actsOnLift={!held}
       onLongPress={() => {
         step();
         setHeld(true);
