@@ -60,13 +60,14 @@ export const test = base.extend<{ guard: Guard }, { standin: ReturnType<typeof c
           return extra.newPage();
         },
       });
+      const unexpected = errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));
+      // A route that is still being answered when its window closes would fail a test that has passed.
+      const pages = [context, ...extraContexts].flatMap((open) => open.pages());
+      await Promise.all(pages.map((page) => page.unrouteAll({ behavior: "ignoreErrors" })));
       await Promise.all(extraContexts.map((extra) => extra.close()));
 
       expect(foreign, "requests to another host").toEqual([]);
-      expect(
-        errors.filter((error) => !allowed.some((pattern) => pattern.test(error))),
-        "console errors",
-      ).toEqual([]);
+      expect(unexpected, "console errors").toEqual([]);
     },
     { auto: true },
   ],
