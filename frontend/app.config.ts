@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: "Gas a domicilio",
   slug: "gas-delivery",
   scheme: "gasdelivery",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/images/icon.png",
