@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
-
-import { INSIDE, ok, OUTSIDE, PASSWORD, SAMPLE_ADDRESS } from "../support/client";
+import { INSIDE, ok, OUTSIDE, SAMPLE_ADDRESS } from "../support/client";
 import { button, field, savedAddresses, shown, typeAddress } from "./support/addresses";
 import { expect, expectAccessible, FAILED_REQUEST, openSignedIn, test } from "./support/fixtures";
+import { loseNextReply } from "./support/lost-reply";
+import { signUp } from "./support/sign-up";
 
 const save = (page) => button(page, "Save address").click();
 const switcher = (page) => page.getByRole("button", { name: /^Change address/ });
@@ -22,14 +22,7 @@ async function pinInQueretaro(page) {
 }
 
 test("a new account goes through profile and address to Home, with no location", async ({ page }) => {
-  await page.goto("/app/");
-  await button(page, "Create an account").click();
-  await field(page, "Email").fill(`${randomUUID()}@example.com`);
-  await field(page, "Password").fill(PASSWORD);
-  await button(page, "Create account").click();
-  await field(page, "Name").fill("Cliente de muestra");
-  await field(page, "Mobile number").fill("4420000000");
-  await button(page, "Continue").click();
+  await signUp(page);
 
   await expect(button(page, "Not now")).toBeVisible();
   await pinInQueretaro(page);
@@ -163,11 +156,7 @@ test("saving again after a lost reply does not add the address twice", async ({ 
   const customer = await openNewAddress(page, standin);
   await pinInQueretaro(page);
   await typeAddress(page);
-  const loseReply = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route(`${standin.url}/addresses`, loseReply, { times: 1 });
+  await loseNextReply(page, "/addresses");
   await save(page);
   await expect.poll(() => savedAddresses(customer)).toHaveLength(1);
 

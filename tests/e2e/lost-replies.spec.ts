@@ -2,18 +2,15 @@ import { PASSWORD } from "../support/client";
 import { addInvoicedCustomer } from "../support/invoices";
 import { button, field, shown } from "./support/addresses";
 import { expect, FAILED_REQUEST, openSignedIn, test } from "./support/fixtures";
+import { loseNextReply } from "./support/lost-reply";
 import { profilesOf, typeTaxProfile } from "./support/tax-profiles";
 
 test.beforeAll(({ standin }) => standin.addZone());
 test.beforeEach(({ guard }) => guard.allow(FAILED_REQUEST));
 
-/** The next request to this path is carried out, but the app hears only of a failure. */
+/** Acts, and waits until the request to this path has lost its reply. */
 async function loseReply(page, path, act) {
-  const lose = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route((url) => url.pathname === path, lose, { times: 1 });
+  await loseNextReply(page, path);
   await Promise.all([page.waitForEvent("requestfailed", (request) => request.url().endsWith(path)), act()]);
 }
 

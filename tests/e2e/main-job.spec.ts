@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
-import { ok, PASSWORD } from "../support/client";
-import { button, field, typeAddress } from "./support/addresses";
+import { ok } from "../support/client";
+import { button, typeAddress } from "./support/addresses";
 import { expect, expectAccessible, openSignedIn, test } from "./support/fixtures";
 import { orderSheet } from "./support/order-sheet";
+import { signUp } from "./support/sign-up";
 
 test.beforeAll(({ standin }) => standin.addZone());
 
@@ -11,14 +10,7 @@ test("a newcomer signs up, orders, watches the delivery and spends its points on
   page,
   standin,
 }) => {
-  await page.goto("/app/");
-  await button(page, "Create an account").click();
-  await field(page, "Email").fill(`${randomUUID()}@example.com`);
-  await field(page, "Password").fill(PASSWORD);
-  await button(page, "Create account").click();
-  await field(page, "Name").fill("Cliente de muestra");
-  await field(page, "Mobile number").fill("4420000000");
-  await button(page, "Continue").click();
+  await signUp(page);
 
   await button(page, "Querétaro").click();
   await button(page, "My address is here").click();

@@ -1,14 +1,11 @@
 import { expect, FAILED_REQUEST, test } from "./support/fixtures";
+import { loseNextReply } from "./support/lost-reply";
 import { openSheet, ordersOf, shownOrder } from "./support/order-sheet";
 
 test.beforeAll(({ standin }) => standin.addZone());
 test.beforeEach(({ guard }) => guard.allow(FAILED_REQUEST));
 
 const LOOK_UP = /\/orders\?idempotencyKey=/;
-
-/** The next order reaches the server, and its reply never comes back. */
-const loseReply = (page) =>
-  page.route("**/orders", (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 /** The app is told that no order has its key, as when the server stores it just after being asked. */
 const missLookUps = (page) =>
@@ -18,7 +15,7 @@ test("an order whose reply is lost is found by its key, with no second tap", asy
   const customer = await standin.addCustomer();
   const sheet = await openSheet(page, customer);
 
-  await loseReply(page);
+  await loseNextReply(page, "/orders");
   await sheet.confirm.click();
   expect(await shownOrder(page, customer)).toMatchObject({ status: "confirmed" });
   expect(await ordersOf(customer)).toHaveLength(1);
@@ -27,7 +24,7 @@ test("an order whose reply is lost is found by its key, with no second tap", asy
 test("confirming again after a lost reply gives the same order", async ({ page, standin }) => {
   const customer = await standin.addCustomer();
   const sheet = await openSheet(page, customer);
-  await loseReply(page);
+  await loseNextReply(page, "/orders");
   await missLookUps(page);
 
   await sheet.confirm.click();
@@ -43,7 +40,7 @@ test("changing the draft after a lost reply opens the first order and makes no s
 }) => {
   const customer = await standin.addCustomer();
   const sheet = await openSheet(page, customer);
-  await loseReply(page);
+  await loseNextReply(page, "/orders");
   await missLookUps(page);
   await sheet.confirm.click();
   await expect(sheet.dialog.getByRole("alert")).toContainText("Confirm to send it again");
@@ -62,7 +59,7 @@ test("after a restart, Home finds the order whose reply was lost, and the next o
 }) => {
   const customer = await standin.addCustomer();
   const sheet = await openSheet(page, customer);
-  await loseReply(page);
+  await loseNextReply(page, "/orders");
   await page.route(LOOK_UP, (route) => route.abort());
   await sheet.confirm.click();
   await expect(sheet.dialog.getByText(/checking whether your order went through/)).toBeVisible();
